@@ -1,0 +1,29 @@
+export const MAX_LINE_LENGTH = 120;
+export const MAX_MODEL_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 2000;
+
+const ZERO_WIDTH_CHARACTERS = /[\u200B-\u200D\u2060\uFEFF]/g;
+
+/** Removes zero-width characters and surplus whitespace from one-line text. */
+export function normalizeLine(text: string): string {
+  return text.replace(ZERO_WIDTH_CHARACTERS, '').replace(/\s+/g, ' ').trim();
+}
+
+/** Folds case and accents in JavaScript, because SQLite's LIKE and NOCASE fold ASCII only. */
+export function createSearchKey(text: string): string {
+  return normalizeLine(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .replace(/ı/g, 'i')
+    .toLowerCase();
+}
+
+/** The registration as it is stored and printed. */
+export function normalizeRegistration(registration: string): string {
+  return normalizeLine(registration).toUpperCase();
+}
+
+/** Identifies an aircraft: "f-gxyz", "F GXYZ" and "FGXYZ" have one key. */
+export function createRegistrationKey(registration: string): string {
+  return createSearchKey(registration).replace(/[\s\-\u2010-\u2015\u2212]/g, '');
+}
