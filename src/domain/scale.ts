@@ -24,3 +24,8 @@ export const scaleSchema = z.object({
   updatedAt: z.number(),
 });
 export type Scale = z.infer<typeof scaleSchema>;
+
+/** The id of a scale that reports no serial number. */
+export function formatScaleAddress({ host, port }: { host: string; port: number }): string {
+  return `${host}:${port}`;
+}
