@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { localizedTextSchema } from './language';
+import { LANGUAGES, localizedTextSchema, resolveText, type Language } from './language';
+import { createSearchKey } from './text';
 import { UNIT_SYSTEMS } from './units';
 
 export const MIN_POINT_COUNT = 2;
@@ -77,3 +78,19 @@ export type Template = z.infer<typeof templateSchema>;
 /** A template with its brand's name, as a weighing stores it. */
 export const templateSnapshotSchema = templateSchema.extend({ brandName: z.string() });
 export type TemplateSnapshot = z.infer<typeof templateSnapshotSchema>;
+
+export function getAircraftName(template: TemplateSnapshot, language: Language): string {
+  return `${template.brandName} ${resolveText(template.model, language)}`;
+}
+
+/**
+ * Whether arms and CG positions carry over between two templates. With no datum description,
+ * only the same template counts.
+ */
+export function hasSameDatum(first: Template, second: Template): boolean {
+  return LANGUAGES.some((language) => {
+    const firstKey = createSearchKey(resolveText(first.datumNote, language));
+    const secondKey = createSearchKey(resolveText(second.datumNote, language));
+    return firstKey === secondKey && (firstKey !== '' || first.id === second.id);
+  });
+}

@@ -1,0 +1,68 @@
+import type { PointPosition } from './template';
+import type { Weighing } from './weighing';
+
+export type ArmsOrigin = 'published' | 'nominal' | 'template' | 'measured';
+
+export interface TapeMeasurements {
+  /** Negative when the main wheels are forward of the datum. */
+  datumToMains: number;
+  wheelbase: number;
+}
+
+export function getArmsOrigin(weighing: Weighing): ArmsOrigin {
+  if (weighing.armsMeasuredAt !== null) return 'measured';
+  return weighing.templateSnapshot.armBasis ?? 'template';
+}
+
+/** Two measurements fix the arms of left, right and one nose or tail point. */
+export function canDeriveArms(positions: readonly PointPosition[]): boolean {
+  return (
+    positions.length === 3 &&
+    positions.includes('left') &&
+    positions.includes('right') &&
+    (positions.includes('nose') || positions.includes('tail'))
+  );
+}
+
+export function deriveArm(position: PointPosition, measurements: TapeMeasurements): number {
+  const { datumToMains, wheelbase } = measurements;
+  if (position === 'nose') return datumToMains - wheelbase;
+  return position === 'tail' ? datumToMains + wheelbase : datumToMains;
+}
+
+/** Finds a nose that is not forward of the main points, or a tail not aft: usually a wrong sign. */
+export function findMisplacedPosition(
+  points: readonly { position: PointPosition; arm: number | null }[],
+): 'nose' | 'tail' | null {
+  const mainArms = points.flatMap(({ position, arm }) =>
+    arm !== null && (position === 'left' || position === 'right') ? [arm] : [],
+  );
+  if (mainArms.length === 0) return null;
+  for (const { position, arm } of points) {
+    if (arm === null) continue;
+    if (position === 'nose' && arm >= Math.max(...mainArms)) return 'nose';
+    if (position === 'tail' && arm <= Math.min(...mainArms)) return 'tail';
+  }
+  return null;
+}
+
+/** `arms` has one entry per reading, in template units. */
+export function setMeasuredArms(
+  weighing: Weighing,
+  arms: readonly (number | null)[],
+  now: number,
+): Weighing {
+  const readings = weighing.readings.map((reading, index) => ({
+    ...reading,
+    arm: arms[index] ?? null,
+  }));
+  return { ...weighing, readings, armsMeasuredAt: now };
+}
+
+export function restoreTemplateArms(weighing: Weighing): Weighing {
+  const readings = weighing.readings.map((reading, index) => ({
+    ...reading,
+    arm: weighing.templateSnapshot.points[index]?.arm ?? null,
+  }));
+  return { ...weighing, readings, armsMeasuredAt: null };
+}
