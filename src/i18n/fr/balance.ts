@@ -1,3 +1,92 @@
 import type { Messages } from '../en';
 
-export const balance: Messages['balance'] = {};
+export const balance: Messages['balance'] = {
+  cg: 'CG',
+  centreOfGravity: 'Centre de gravité',
+  totalWeight: 'Masse totale',
+  moment: 'Moment',
+  percentMac: '% CMA',
+  usefulLoad: 'Charge utile',
+  maxTakeoffWeight: 'Masse maximale au décollage',
+  sinceLastReport: 'Depuis le dernier rapport',
+  datum: 'Référence',
+  levelling: 'Mise à niveau',
+  point: 'Point',
+  weight: 'Masse',
+  gross: 'Masse lue',
+  tare: 'Tare',
+  net: 'Masse nette',
+  arm: 'Bras',
+  forwardLimit: 'Av. %{value}',
+  aftLimit: 'Arr. %{value}',
+  manualValues: 'Valeurs saisies/modifiées manuellement',
+  loadingCheck:
+    'Ces limites valent pour l’aéronef chargé. Seul le devis de masse et centrage avant chaque vol fait foi.',
+  resultKind: {
+    asWeighed: 'Masse à la pesée',
+    correctedWeight: 'Masse corrigée',
+    emptyWeight: 'Masse à vide',
+  },
+  noLimits: 'Limites non définies',
+  limitStatus: {
+    emptyWeight: {
+      within: 'Dans les limites',
+      forward: 'Hors limite avant',
+      aft: 'Hors limite arrière',
+    },
+    flight: {
+      within: 'Dans la plage de vol',
+      forward: 'En avant de la plage de vol',
+      aft: 'En arrière de la plage de vol',
+    },
+  },
+  limitRange: { emptyWeight: 'Plage de centrage à vide', flight: 'Plage de centrage en vol' },
+  margin: {
+    forward: {
+      inside: '%{distance} de marge sur la limite avant',
+      on: 'sur la limite avant',
+      outside: '%{distance} en avant de la limite',
+    },
+    aft: {
+      inside: '%{distance} de marge sur la limite arrière',
+      on: 'sur la limite arrière',
+      outside: '%{distance} en arrière de la limite',
+    },
+  },
+  armsOrigin: {
+    published: 'Publiés par le constructeur',
+    nominal: 'Nominaux pour le type',
+    template: 'Issus du modèle de l’utilisateur',
+    measured: 'Mesurés le %{date}',
+  },
+  fuel: 'Carburant',
+  fuelState: {
+    unusableOnly: 'Inutilisable seul',
+    drained: 'Vidangé',
+    full: 'Plein',
+    partial: 'Partiel',
+  },
+  oil: 'Huile',
+  oilState: { full: 'Plein', drained: 'Vidangée' },
+  fuelType: { avgas: 'Avgas', jetA1: 'Jet A-1' },
+  correction: {
+    remove: 'Retrait : %{subject}',
+    add: 'Ajout : %{subject}',
+    volume: '%{volume} à %{density}',
+    kind: {
+      usableFuel: 'carburant utilisable',
+      unusableFuel: 'carburant inutilisable',
+      oil: 'huile',
+    },
+  },
+  mismatch: {
+    fuelUnset: 'L’état du carburant n’est pas renseigné : ce n’est pas une masse à vide.',
+    usableFuel:
+      'Le carburant utilisable à bord n’a pas été retiré : ce n’est pas une masse à vide.',
+    unusableFuel:
+      'Le carburant inutilisable vidangé n’a pas été ajouté : ce n’est pas une masse à vide.',
+    oil: 'L’huile vidangée n’a pas été ajoutée : ce n’est pas une masse à vide.',
+    unexpectedFuel: '« %{correction} » ne correspond pas à l’état du carburant (%{state}).',
+    unexpectedOil: '« %{correction} » ne correspond pas à l’état de l’huile (%{state}).',
+  },
+};

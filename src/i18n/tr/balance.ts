@@ -1,3 +1,82 @@
 import type { Messages } from '../en';
 
-export const balance: Messages['balance'] = {};
+export const balance: Messages['balance'] = {
+  cg: 'CG',
+  centreOfGravity: 'Ağırlık merkezi',
+  totalWeight: 'Toplam ağırlık',
+  moment: 'Moment',
+  percentMac: '%MAC',
+  usefulLoad: 'Faydalı yük',
+  maxTakeoffWeight: 'Azami kalkış ağırlığı',
+  sinceLastReport: 'Son rapora göre',
+  datum: 'Referans hattı',
+  levelling: 'Seviyeleme',
+  point: 'Nokta',
+  weight: 'Ağırlık',
+  gross: 'Brüt',
+  tare: 'Dara',
+  net: 'Net',
+  arm: 'Kol',
+  forwardLimit: 'Ön %{value}',
+  aftLimit: 'Arka %{value}',
+  manualValues: 'Değerler elle girildi/düzenlendi',
+  loadingCheck:
+    'Bu limitler yüklü hava aracı içindir. Her uçuştan önceki yükleme kontrolü belirleyicidir.',
+  resultKind: {
+    asWeighed: 'Tartılan ağırlık',
+    correctedWeight: 'Düzeltilmiş ağırlık',
+    emptyWeight: 'Boş ağırlık',
+  },
+  noLimits: 'Limit tanımsız',
+  limitStatus: {
+    emptyWeight: { within: 'Limit içinde', forward: 'Ön limit dışı', aft: 'Arka limit dışı' },
+    flight: {
+      within: 'Uçuş aralığı içinde',
+      forward: 'Uçuş aralığının önünde',
+      aft: 'Uçuş aralığının arkasında',
+    },
+  },
+  limitRange: { emptyWeight: 'Boş ağırlık aralığı', flight: 'Uçuş aralığı' },
+  margin: {
+    forward: {
+      inside: 'ön limitin %{distance} içinde',
+      on: 'ön limitin tam üzerinde',
+      outside: 'limitin %{distance} önünde',
+    },
+    aft: {
+      inside: 'arka limitin %{distance} içinde',
+      on: 'arka limitin tam üzerinde',
+      outside: 'limitin %{distance} arkasında',
+    },
+  },
+  armsOrigin: {
+    published: 'Üreticinin yayımladığı',
+    nominal: 'Tip için nominal',
+    template: 'Kullanıcı şablonundan',
+    measured: '%{date} tarihinde ölçüldü',
+  },
+  fuel: 'Yakıt',
+  fuelState: {
+    unusableOnly: 'Yalnız kullanılamayan',
+    drained: 'Boşaltılmış',
+    full: 'Dolu',
+    partial: 'Kısmi',
+  },
+  oil: 'Yağ',
+  oilState: { full: 'Dolu', drained: 'Boşaltılmış' },
+  fuelType: { avgas: 'Avgas', jetA1: 'Jet A-1' },
+  correction: {
+    remove: 'Çıkarılan: %{subject}',
+    add: 'Eklenen: %{subject}',
+    volume: '%{volume}, %{density} yoğunlukta',
+    kind: { usableFuel: 'kullanılabilir yakıt', unusableFuel: 'kullanılamayan yakıt', oil: 'yağ' },
+  },
+  mismatch: {
+    fuelUnset: 'Yakıt durumu seçilmediği için bu bir boş ağırlık değildir.',
+    usableFuel: 'Uçaktaki kullanılabilir yakıt çıkarılmadığı için bu bir boş ağırlık değildir.',
+    unusableFuel: 'Boşaltılan kullanılamayan yakıt eklenmediği için bu bir boş ağırlık değildir.',
+    oil: 'Boşaltılan yağ eklenmediği için bu bir boş ağırlık değildir.',
+    unexpectedFuel: '“%{correction}” yakıt durumuyla (%{state}) uyuşmuyor.',
+    unexpectedOil: '“%{correction}” yağ durumuyla (%{state}) uyuşmuyor.',
+  },
+};
