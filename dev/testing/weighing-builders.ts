@@ -1,0 +1,85 @@
+import { createWeighing } from '@/domain/create-weighing';
+import type { TemplateSnapshot } from '@/domain/template';
+import type { Correction, Weighing } from '@/domain/weighing';
+import { captureWeighing } from '@/domain/weighing-transitions';
+
+const START_TIME = new Date(2027, 0, 8, 9, 12).getTime();
+
+let idCount = 0;
+
+function createId(): string {
+  idCount += 1;
+  return `built-${idCount}`;
+}
+
+/** A metric user template with a nose and two main wheels, at 100, 1,000 and 1,000 mm by default. */
+export function buildTemplate(
+  overrides: Partial<TemplateSnapshot> = {},
+  arms: readonly (number | null)[] = [100, 1000, 1000],
+): TemplateSnapshot {
+  const [noseArm = null, leftArm = null, rightArm = null] = arms;
+  return {
+    id: createId(),
+    brandId: 'test-brand',
+    brandName: 'Testcraft',
+    key: null,
+    model: 'T-100',
+    isPredefined: false,
+    isHidden: false,
+    unitSystem: 'metric',
+    gearType: 'tricycle',
+    datumNote: 'Tip of the spinner',
+    levellingNote: '',
+    points: [
+      { id: createId(), label: 'Nose wheel', position: 'nose', arm: noseArm },
+      { id: createId(), label: 'Left main', position: 'left', arm: leftArm },
+      { id: createId(), label: 'Right main', position: 'right', arm: rightArm },
+    ],
+    armBasis: null,
+    lemac: null,
+    macLength: null,
+    fwdLimit: null,
+    aftLimit: null,
+    limitBasis: 'emptyWeight',
+    limitNote: '',
+    maxTakeoffWeight: null,
+    usableFuelArm: null,
+    usableFuelVolume: null,
+    unusableFuelWeight: null,
+    unusableFuelArm: null,
+    sources: [],
+    createdAt: START_TIME,
+    updatedAt: START_TIME,
+    ...overrides,
+  };
+}
+
+export function buildDraft(
+  template = buildTemplate(),
+  overrides: Partial<Weighing> = {},
+): Weighing {
+  const context = { createId, now: START_TIME, unitSystem: template.unitSystem };
+  return { ...createWeighing(template, context), registration: 'F-GXYZ', ...overrides };
+}
+
+/** Captured from scales, with no tare. */
+export function buildCapturedWeighing(
+  template = buildTemplate(),
+  grossWeights: readonly number[] = [200, 400, 400],
+  overrides: Partial<Weighing> = {},
+): Weighing {
+  return { ...captureWeighing(buildDraft(template), grossWeights), ...overrides };
+}
+
+export function buildCorrection(overrides: Partial<Correction> = {}): Correction {
+  return {
+    id: createId(),
+    kind: 'item',
+    action: 'remove',
+    label: '',
+    arm: 1000,
+    amount: { type: 'weight', weight: 10 },
+    fuelType: null,
+    ...overrides,
+  };
+}
