@@ -1,33 +1,48 @@
 import { z } from 'zod';
 
-import { templateSchema } from '@/domain/template';
+import { brandSchema, templateSchema } from '@/domain/template';
 
 import { runTransaction, type Database } from './database';
-import catalogue from './predefined-templates.json';
+import bundledCatalogue from './predefined-templates.json';
 import { saveBrand } from './repositories/brands';
 import { getMetadata, setMetadata } from './repositories/metadata';
-import { saveTemplate } from './repositories/templates';
+import { listTemplateSummaries, saveTemplate } from './repositories/templates';
 
-export function seedCatalogue(database: Database): void {
-  if (getMetadata(database, 'catalogueVersion') === catalogue.version) return;
-  const now = Date.now();
-  const templates = z
-    .array(
-      templateSchema.omit({ isPredefined: true, isHidden: true, createdAt: true, updatedAt: true }),
-    )
-    .parse(catalogue.templates);
-  const brands = z.array(z.object({ id: z.string(), name: z.string() })).parse(catalogue.brands);
+const catalogueSchema = z.object({
+  brands: z.array(brandSchema.pick({ id: true, name: true })),
+  templates: z.array(
+    templateSchema.omit({ isPredefined: true, isHidden: true, createdAt: true, updatedAt: true }),
+  ),
+});
+
+/** Catalogue rows are the same on every phone, so any change by a user is newer than they are. */
+const CATALOGUE_TIMESTAMP = 0;
+
+/**
+ * Writes a catalogue that is newer than the stored one. Rows are matched by their fixed ids and
+ * never by name, so a user's brands and templates are not touched.
+ */
+export function seedCatalogue(
+  database: Database,
+  catalogue: { version: number } = bundledCatalogue,
+): void {
+  if ((getMetadata(database, 'catalogueVersion') ?? 0) >= catalogue.version) return;
+
+  const { brands, templates } = catalogueSchema.parse(catalogue);
   runTransaction(database, (transaction) => {
+    const hiddenIds = listTemplateSummaries(transaction)
+      .filter(({ isHidden }) => isHidden)
+      .map(({ id }) => id);
     for (const brand of brands) {
-      saveBrand(transaction, { ...brand, isPredefined: true, updatedAt: now });
+      saveBrand(transaction, { ...brand, isPredefined: true, updatedAt: CATALOGUE_TIMESTAMP });
     }
     for (const template of templates) {
       saveTemplate(transaction, {
         ...template,
         isPredefined: true,
-        isHidden: false,
-        createdAt: now,
-        updatedAt: now,
+        isHidden: hiddenIds.includes(template.id),
+        createdAt: CATALOGUE_TIMESTAMP,
+        updatedAt: CATALOGUE_TIMESTAMP,
       });
     }
     setMetadata(transaction, 'catalogueVersion', catalogue.version);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { LANGUAGES, localizedTextSchema, resolveText, type Language } from './language';
 import { createSearchKey } from './text';
-import { UNIT_SYSTEMS } from './units';
+import { UNIT_SYSTEMS, type Quantity } from './units';
 
 export const MIN_POINT_COUNT = 2;
 export const MAX_POINT_COUNT = 6;
@@ -17,6 +17,21 @@ export const LIMIT_BASES = ['emptyWeight', 'flight'] as const;
 export type LimitBasis = (typeof LIMIT_BASES)[number];
 
 export const ARM_BASES = ['published', 'nominal'] as const;
+
+/** The optional numeric fields of a template. */
+export const FIGURE_QUANTITIES = {
+  lemac: 'length',
+  macLength: 'length',
+  fwdLimit: 'length',
+  aftLimit: 'length',
+  maxTakeoffWeight: 'weight',
+  usableFuelArm: 'length',
+  usableFuelVolume: 'volume',
+  unusableFuelWeight: 'weight',
+  unusableFuelArm: 'length',
+} as const satisfies Record<string, Quantity>;
+export type FigureName = keyof typeof FIGURE_QUANTITIES;
+export const FIGURE_NAMES = Object.keys(FIGURE_QUANTITIES) as FigureName[];
 
 export const brandSchema = z.object({
   id: z.string(),
@@ -94,3 +109,9 @@ export function hasSameDatum(first: Template, second: Template): boolean {
     return firstKey === secondKey && (firstKey !== '' || first.id === second.id);
   });
 }
+
+/** What a list shows of a template. */
+export type TemplateSummary = Pick<
+  Template,
+  'id' | 'brandId' | 'model' | 'isPredefined' | 'isHidden' | 'unitSystem' | 'gearType'
+> & { pointCount: number };

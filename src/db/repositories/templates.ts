@@ -1,9 +1,21 @@
-import { eq } from 'drizzle-orm';
+import { and, count, eq } from 'drizzle-orm';
 
-import type { Template, TemplateSnapshot } from '@/domain/template';
+import type { Template, TemplateSnapshot, TemplateSummary } from '@/domain/template';
 
 import { runTransaction, type Database } from '../database';
-import { brands, templates, weighingPoints } from '../schema';
+import { brands, templates, weighingPoints, weighings } from '../schema';
+
+/** Includes hidden templates. */
+export function listTemplateSummaries(database: Database): TemplateSummary[] {
+  const { id, brandId, model, isPredefined, isHidden, unitSystem, gearType } = templates;
+  const pointCount = count(weighingPoints.id);
+  return database
+    .select({ id, brandId, model, isPredefined, isHidden, unitSystem, gearType, pointCount })
+    .from(templates)
+    .innerJoin(weighingPoints, eq(weighingPoints.templateId, id))
+    .groupBy(id)
+    .all();
+}
 
 export function findTemplate(database: Database, templateId: string): TemplateSnapshot | null {
   const row = database
@@ -37,4 +49,35 @@ export function saveTemplate(database: Database, { points, ...template }: Templa
       .values(points.map((point, order) => ({ ...point, templateId: template.id, order })))
       .run();
   });
+}
+
+/** Any weighing counts, finished or not. */
+export function isTemplateUsed(database: Database, templateId: string): boolean {
+  const weighing = database
+    .select({ id: weighings.id })
+    .from(weighings)
+    .where(eq(weighings.templateId, templateId))
+    .limit(1)
+    .get();
+  return weighing !== undefined;
+}
+
+export function setTemplateHidden(database: Database, templateId: string, isHidden: boolean): void {
+  runTransaction(database, (transaction) =>
+    transaction
+      .update(templates)
+      .set({ isHidden, updatedAt: Date.now() })
+      .where(eq(templates.id, templateId))
+      .run(),
+  );
+}
+
+/** Leaves a predefined template in place. The foreign key of a weighing rejects a used one. */
+export function deleteUserTemplate(database: Database, templateId: string): void {
+  runTransaction(database, (transaction) =>
+    transaction
+      .delete(templates)
+      .where(and(eq(templates.id, templateId), eq(templates.isPredefined, false)))
+      .run(),
+  );
 }
