@@ -1,0 +1,86 @@
+import type { PickedDocument, Services } from '@/services/services';
+
+import { createCessnaScales } from '../fake-scales';
+import { FakeScaleLink } from '../FakeScaleLink';
+import { openBrowserFileStorage } from './browser-file-storage';
+import { databaseStore, fileStore } from './browser-store';
+import { DatePicker } from './date-picker';
+import { openBrowserDatabase } from './open-browser-database';
+import { PdfViewer } from './pdf-viewer';
+import type { PreviewHandle } from './preview-handle';
+
+const renderPdf: Services['renderPdf'] = async (document) => {
+  const response = await fetch('/print', { method: 'POST', body: JSON.stringify(document) });
+  if (!response.ok) throw new Error(await response.text());
+  return URL.createObjectURL(await response.blob());
+};
+
+function pickDocument(mimeTypes: readonly string[]): Promise<PickedDocument | null> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = mimeTypes.join(',');
+    input.oncancel = () => resolve(null);
+    input.onchange = () => {
+      const file = input.files?.[0];
+      resolve(file ? { uri: URL.createObjectURL(file), name: file.name, size: file.size } : null);
+    };
+    input.click();
+  });
+}
+
+function downloadFile(uri: string, name: string): void {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+}
+
+async function resetInstallation(): Promise<void> {
+  await Promise.all([databaseStore.clear(), fileStore.clear()]);
+  localStorage.clear();
+  location.assign('/');
+}
+
+export async function createPreview(): Promise<PreviewHandle> {
+  const [sqliteClient, files] = await Promise.all([
+    openBrowserDatabase(),
+    openBrowserFileStorage(),
+  ]);
+  const scaleLink = new FakeScaleLink(createCessnaScales());
+
+  const preview: PreviewHandle = {
+    sqliteClient,
+    files,
+    scaleLink,
+    sharedFiles: [],
+    printedFiles: [],
+    systemSettingsOpenCount: 0,
+    resetInstallation,
+    services: {
+      openDatabase: async () => sqliteClient.asSqliteDatabase(),
+      keyValueStorage: {
+        getItem: async (key) => localStorage.getItem(key),
+        setItem: async (key, value) => localStorage.setItem(key, value),
+        removeItem: async (key) => localStorage.removeItem(key),
+      },
+      files,
+      scaleLink,
+      createId: () => crypto.randomUUID(),
+      renderPdf,
+      printPdf: async (uri) => {
+        preview.printedFiles.push(files.readUri(uri));
+        window.open(uri);
+      },
+      shareFile: async (uri) => {
+        const file = files.readUri(uri);
+        preview.sharedFiles.push(file);
+        downloadFile(uri, file.name);
+      },
+      pickDocument,
+      openSystemSettings: async () => {
+        preview.systemSettingsOpenCount += 1;
+      },
+      PdfViewer,
+      DatePicker,
+    },
+  };
+  return preview;
+}

@@ -1,0 +1,27 @@
+import type { Services } from '@/services/services';
+
+import type { FakeScaleLink } from '../FakeScaleLink';
+import type { FakeFileStorage, StoredFile } from '../fakes/fake-file-storage';
+import type { FakeSqliteClient } from '../fakes/fake-sqlite-client';
+
+/** The preview's fakes, for the dev panel and for Playwright. */
+export interface PreviewHandle {
+  services: Services;
+  sqliteClient: FakeSqliteClient;
+  files: FakeFileStorage;
+  scaleLink: FakeScaleLink;
+  sharedFiles: StoredFile[];
+  printedFiles: StoredFile[];
+  systemSettingsOpenCount: number;
+  /** Deletes the database, the files and the settings, and restarts the app. */
+  resetInstallation(): Promise<void>;
+}
+
+/** Dispatched on the parent window when the app in the frame has set `window.aplomb`. */
+export const PREVIEW_READY_EVENT = 'aplomb-ready';
+
+declare global {
+  interface Window {
+    aplomb: PreviewHandle;
+  }
+}
