@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+
+import type { Settings } from '@/domain/settings';
+
+import type { StoredFile } from '../../dev/fakes/fake-file-storage';
+import type { PreviewHandle } from '../../dev/preview/preview-handle';
+import { readPdf, type PdfContent } from './read-pdf';
+
+interface OpenOptions {
+  url?: string;
+  /** Stored on the first load only, so a reload keeps what the app changed. */
+  settings?: Partial<Settings>;
+}
+
+/** Drives the preview in a phone-sized page. */
+export class PreviewApp {
+  constructor(private readonly page: Page) {}
+
+  async open({ url = '/', settings = {} }: OpenOptions = {}): Promise<void> {
+    await this.page.addInitScript((settingsJson) => {
+      if (localStorage.getItem('settings') === null) localStorage.setItem('settings', settingsJson);
+    }, JSON.stringify(settings));
+    await this.page.goto(url);
+    await this.page.waitForFunction(() => 'aplomb' in window);
+  }
+
+  /** Runs `callback` in the page, so it can use `argument` but no variable of the test. */
+  async controlFakes<Result, Argument = undefined>(
+    callback: (preview: PreviewHandle, argument: Argument) => Result | Promise<Result>,
+    argument?: Argument,
+  ): Promise<Result> {
+    const previewHandle = await this.page.waitForFunction(() => window.aplomb);
+    return previewHandle.evaluate(callback as (preview: PreviewHandle) => Result, argument);
+  }
+
+  /** Waits for a file that was shared and not read yet. */
+  async readSharedFile(): Promise<StoredFile> {
+    const fileHandle = await this.page.waitForFunction(() => window.aplomb.sharedFiles.pop());
+    return (await fileHandle.jsonValue()) as StoredFile;
+  }
+
+  async readSharedPdf(): Promise<StoredFile & PdfContent> {
+    const file = await this.readSharedFile();
+    return { ...file, ...(await readPdf(file.bytes)) };
+  }
+
+  async grantCameraPermission(): Promise<void> {
+    await this.page.context().grantPermissions(['camera']);
+  }
+
+  /** In a browser, `onCameraReady` precedes the first frame. */
+  async waitForCameraFrame(): Promise<void> {
+    await this.page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+  }
+}
