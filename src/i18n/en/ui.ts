@@ -1,1 +1,28 @@
-export const ui = {};
+export const ui = {
+  tabs: { home: 'Home', templates: 'Templates', history: 'History', settings: 'Settings' },
+  choose: 'Choose…',
+  chooseDate: 'Choose a date',
+  clear: 'Clear %{label}',
+  clearSearch: 'Clear search',
+  search: 'Search',
+  noMatches: 'No matches',
+  showAll: 'Show all',
+  loading: 'Loading',
+  loadFailed: { title: 'This could not be loaded', message: 'Your records have not been changed.' },
+  step: 'Step %{current} of %{total}',
+  switchUnits: { metric: 'Switches to metric units', imperial: 'Switches to imperial units' },
+  invalidValue: 'Check this value.',
+  number: {
+    character: 'Type the number only, with no letters or symbols.',
+    separator: 'Check the decimal mark and the thousands separators.',
+    noDigits: 'The digits are missing.',
+    tooLarge: 'This number is too large.',
+    ambiguous: 'This can be read two ways. Which do you mean?',
+    changeSign: 'Change sign',
+  },
+  unsavedChanges: {
+    title: 'Discard changes?',
+    message: 'What you changed here has not been saved.',
+    keepEditing: 'Keep editing',
+  },
+};

@@ -1,0 +1,145 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from '@/i18n/use-translation';
+import { getToneColors, radius, sizes, spacing, useTheme } from '@/theme';
+
+import { Field, type FieldProps } from './field';
+import { Icon, type IconName } from './icon';
+import type { Choice } from './segmented-control';
+import { Text } from './text';
+import { Touchable, type PressHandler } from './touchable';
+
+interface PillProps {
+  label: string;
+  isActive: boolean;
+  leadingIcon?: IconName;
+  trailingIcon?: IconName;
+}
+
+function Pill({ label, isActive, leadingIcon, trailingIcon }: PillProps): ReactElement {
+  const { colors } = useTheme();
+  const tone = isActive ? 'accent' : 'secondary';
+  const pillColors = isActive
+    ? { backgroundColor: getToneColors(colors, 'accent').tint, borderColor: colors.accent }
+    : { backgroundColor: colors.card, borderColor: colors.border };
+  return (
+    <View style={[styles.pill, pillColors]}>
+      {leadingIcon && <Icon name={leadingIcon} size={14} tone={tone} />}
+      <Text variant="secondaryStrong" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={14} tone={tone} />}
+    </View>
+  );
+}
+
+/** A wrapping line of chips. */
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+interface ChoiceChipsProps<Value> extends FieldProps {
+  options: readonly Choice<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => unknown;
+  /** Lets a press on the selected chip unset the choice. */
+  onClear?: PressHandler;
+}
+
+export function ChoiceChips<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  onClear,
+  ...fieldProps
+}: ChoiceChipsProps<Value>): ReactElement {
+  return (
+    <Field {...fieldProps}>
+      <View role="radiogroup" aria-label={fieldProps.label} style={styles.row}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              aria-label={option.label}
+              onPress={() => (isSelected ? onClear?.() : onChange(option.value))}
+              style={styles.target}
+            >
+              <Pill
+                label={option.label}
+                isActive={isSelected}
+                leadingIcon={isSelected ? 'checkmark' : undefined}
+              />
+            </Touchable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+interface FilterChipProps {
+  label: string;
+  isActive: boolean;
+  onPress: PressHandler;
+  /** Adds a × to the chip while it is active. */
+  onClear?: PressHandler;
+}
+
+export function FilterChip({ label, isActive, onPress, onClear }: FilterChipProps): ReactElement {
+  const { t } = useTranslation();
+  const clearFilter = isActive ? onClear : undefined;
+  return (
+    <View style={styles.filter}>
+      <Touchable
+        aria-label={label}
+        aria-selected={isActive}
+        onPress={onPress}
+        style={styles.target}
+      >
+        <Pill
+          label={label}
+          isActive={isActive}
+          trailingIcon={clearFilter ? 'close' : 'chevron-down'}
+        />
+      </Touchable>
+      {clearFilter && (
+        <Touchable
+          aria-label={t('ui.clear', { label })}
+          onPress={clearFilter}
+          style={styles.clear}
+        />
+      )}
+    </View>
+  );
+}
+
+const PILL_HEIGHT = 36;
+const TARGET_PADDING = (sizes.touchTarget - PILL_HEIGHT) / 2;
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -TARGET_PADDING,
+  },
+  target: { minWidth: sizes.touchTarget, maxWidth: '100%', paddingVertical: TARGET_PADDING },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: PILL_HEIGHT,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: PILL_HEIGHT / 2,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
+  filter: { maxWidth: '100%' },
+  clear: { position: 'absolute', top: 0, right: 0, bottom: 0, width: sizes.touchTarget },
+});

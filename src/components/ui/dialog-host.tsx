@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from '@/i18n/use-translation';
+import {
+  useDialogStore,
+  type ActionListRequest,
+  type CloseDialog,
+  type ConfirmRequest,
+} from '@/store/dialog';
+import { spacing } from '@/theme';
+
+import { Button, ButtonRow } from './button';
+import { Dialog } from './dialog';
+import { OptionPicker } from './option-picker';
+import { PromptDialog } from './prompt-dialog';
+import { Row } from './row';
+
+interface RequestProps<Request> {
+  request: Request;
+  close: CloseDialog;
+}
+
+function ConfirmDialog({ request, close }: RequestProps<ConfirmRequest>): ReactElement {
+  const { t } = useTranslation();
+  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), isDestructive } = request;
+  return (
+    <Dialog
+      title={title}
+      message={message}
+      onClose={() => close(null)}
+      footer={
+        <ButtonRow>
+          {cancelLabel !== null && (
+            <Button variant="secondary" label={cancelLabel} onPress={() => close(null)} />
+          )}
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            onPress={() => close(confirmLabel)}
+          />
+        </ButtonRow>
+      }
+    />
+  );
+}
+
+function ActionListDialog({ request, close }: RequestProps<ActionListRequest>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={request.title}
+      message={request.message}
+      onClose={() => close(null)}
+      footer={<Button variant="secondary" label={t('common.cancel')} onPress={() => close(null)} />}
+    >
+      <View style={styles.actions}>
+        {request.actions.map((action) => (
+          <Row
+            key={action.value}
+            aria-label={action.label}
+            accessibilityHint={action.description}
+            title={action.label}
+            subtitle={action.description}
+            icon={action.icon}
+            iconTone={action.isDestructive ? 'danger' : 'accent'}
+            titleTone={action.isDestructive ? 'danger' : 'primary'}
+            isDisabled={action.isDisabled}
+            hasChevron={false}
+            onPress={() => close(action.value)}
+          />
+        ))}
+      </View>
+    </Dialog>
+  );
+}
+
+/** Mounted once at the root, where it draws the dialog that the dialog store holds. */
+export function DialogHost(): ReactElement | null {
+  const dialog = useDialogStore((state) => state.dialog);
+  if (dialog === null) return null;
+
+  const { id, request, close } = dialog;
+  switch (request.type) {
+    case 'confirm':
+      return <ConfirmDialog key={id} request={request} close={close} />;
+    case 'actionList':
+      return <ActionListDialog key={id} request={request} close={close} />;
+    case 'prompt':
+      return <PromptDialog key={id} request={request} close={close} />;
+    case 'picker':
+      return <OptionPicker key={id} request={request} close={close} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  actions: { marginHorizontal: -spacing.lg, marginBottom: -spacing.md },
+});

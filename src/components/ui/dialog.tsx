@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing, useTheme } from '@/theme';
+
+import { ModalLayer } from './modal-layer';
+import { Text } from './text';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  onClose: () => void;
+  /** Pass false when the dialog holds typed text, which a stray tap must not discard. */
+  closesOnBackdropPress?: boolean;
+  /** A `Button` or a `ButtonRow`, which stays in view while the content scrolls. */
+  footer: ReactNode;
+  children?: ReactNode;
+}
+
+/**
+ * A dialog with custom content, open while it is mounted. iOS shows one modal at a time, so unmount
+ * it before opening another dialog or a date picker.
+ */
+export function Dialog({
+  title,
+  message,
+  onClose,
+  closesOnBackdropPress = true,
+  footer,
+  children,
+}: DialogProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: insets.top + spacing.sm,
+    paddingBottom: Math.max(insets.bottom, spacing.lg),
+  };
+  return (
+    <ModalLayer backgroundColor={colors.scrim} onClose={onClose}>
+      <View style={[styles.frame, safeArea]}>
+        {closesOnBackdropPress && (
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        )}
+        <View style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }]}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <View style={styles.titles}>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {message ? <Text tone="secondary">{message}</Text> : null}
+            </View>
+            {children}
+          </ScrollView>
+          <View style={styles.footer}>{footer}</View>
+        </View>
+      </View>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Dialogs sit at the bottom, within reach of one thumb.
+  frame: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+  },
+  card: {
+    width: '100%',
+    maxWidth: 440,
+    flexShrink: 1,
+    borderRadius: radius.dialog,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: 20 },
+  titles: { gap: spacing.sm },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
+});

@@ -1,0 +1,109 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+
+import { spacing, useTheme, type Tone } from '@/theme';
+
+import { Icon, IconSquare, type IconName } from './icon';
+import { Text, type TextTone } from './text';
+import { Touchable, type PressHandler } from './touchable';
+
+export interface RowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  titleTone?: TextTone;
+  icon?: IconName;
+  iconTone?: Tone;
+  /** Muted text at the end of the row. */
+  value?: string;
+  /** Stacked at the end of the row. A row with `onPress` must not hold another control. */
+  trailing?: ReactNode;
+  onPress?: PressHandler;
+  /** Defaults to true for a row with `onPress`. */
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+}
+
+/** Belongs in a `RowGroup`. */
+export function Row({
+  title,
+  subtitle,
+  titleTone,
+  icon,
+  iconTone,
+  value,
+  trailing,
+  onPress,
+  hasChevron = onPress !== undefined,
+  isDisabled = false,
+  ...accessibilityProps
+}: RowProps): ReactElement {
+  const { colors } = useTheme();
+  const style = [styles.row, { backgroundColor: colors.card, borderTopColor: colors.border }];
+  const content = (
+    <>
+      {icon && <IconSquare name={icon} tone={isDisabled ? 'neutral' : iconTone} />}
+      <View style={styles.body}>
+        <View style={styles.titles}>
+          <Text variant="bodyStrong" tone={isDisabled ? 'tertiary' : titleTone}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" tone="tertiary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value !== undefined && (
+          <Text tone="secondary" style={styles.value}>
+            {value}
+          </Text>
+        )}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
+      {hasChevron && <Icon name="chevron-forward" size={16} tone="tertiary" />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View style={style} {...accessibilityProps}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={isDisabled}
+      style={style}
+      pressedStyle={{ backgroundColor: colors.control }}
+      {...accessibilityProps}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 60,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 11,
+    borderTopWidth: 1,
+  },
+  // Trailing content wraps under the titles before they are squeezed below `flexBasis`.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  titles: { flexGrow: 1, flexBasis: 104, gap: 2 },
+  value: { maxWidth: '100%' },
+  trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+});

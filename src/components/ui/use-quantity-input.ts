@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import {
+  createInputState,
+  parseInputText,
+  reconcileInputState,
+  type ParseFailure,
+  type QuantityInputProps,
+} from './quantity-input-state';
+
+interface QuantityInput {
+  text: string;
+  failure: ParseFailure | null;
+  changeText: (text: string) => void;
+}
+
+export function useQuantityInput(
+  props: QuantityInputProps,
+  onChange: (value: number | null, isValid: boolean) => void,
+): QuantityInput {
+  const [previousState, setState] = useState(() => createInputState(props));
+  // Reconciled during render, so that no frame shows the old text beside a new unit.
+  const state = reconcileInputState(previousState, props);
+  if (state !== previousState) setState(state);
+
+  function changeText(text: string): void {
+    const { value, failure } = parseInputText(text, props);
+    setState((current) => ({
+      ...current,
+      text,
+      failure,
+      pendingValues: [...current.pendingValues, value],
+    }));
+    onChange(value, failure === null);
+  }
+
+  return { text: state.text, failure: state.failure, changeText };
+}
