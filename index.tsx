@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+
+import { deviceServices } from '@/platform/device-services';
+import { Root } from '@/root';
+
+function App(): ReactElement {
+  return <Root services={deviceServices} />;
+}
+
+registerRootComponent(App);
