@@ -76,3 +76,8 @@ export type SavedReport = z.infer<typeof savedReportSchema>;
 export function formatReportNumber(year: number, sequence: number): string {
   return `${year}-${String(sequence).padStart(3, '0')}`;
 }
+
+/** The day of the weighing as the report prints it, `yyyy-MM-dd`. */
+export function getPerformedOn({ printedDetails }: Report): string {
+  return printedDetails.performedAtLocal.slice(0, 'yyyy-MM-dd'.length);
+}

@@ -1,12 +1,24 @@
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
 
-import type { SavedReport } from '@/domain/report';
+import type { Report, SavedReport } from '@/domain/report';
 import { createRegistrationKey } from '@/domain/text';
 import type { Weighing } from '@/domain/weighing';
 
 import { runTransaction, type Database } from '../database';
 import { reportCounters, reports, results, weighings } from '../schema';
 import { findWeighing, insertWeighing } from './weighings';
+
+/** What a link to another report shows. */
+export type ReportLink = Pick<Report, 'id' | 'number'> &
+  Pick<Weighing, 'registration' | 'performedAt'>;
+
+export interface RelatedReports {
+  /** Null as well when the superseded report has been deleted. */
+  superseded: ReportLink | null;
+  supersededBy: ReportLink[];
+  /** Other reports with the same number, which only a restore can bring in. */
+  sameNumber: ReportLink[];
+}
 
 export function findReport(database: Database, reportId: string): SavedReport | null {
   const row = database
@@ -54,6 +66,30 @@ export function findPreviousReport(
   return row ? findReport(database, row.id) : null;
 }
 
+export function findRelatedReports(database: Database, report: Report): RelatedReports {
+  const { id, number, supersedesReportId } = report;
+  const [superseded = null] =
+    supersedesReportId === null
+      ? []
+      : listReportLinks(database, eq(reports.id, supersedesReportId));
+  return {
+    superseded,
+    supersededBy: listReportLinks(database, eq(reports.supersedesReportId, id)),
+    sameNumber: listReportLinks(database, and(eq(reports.number, number), ne(reports.id, id))),
+  };
+}
+
+function listReportLinks(database: Database, condition: SQL | undefined): ReportLink[] {
+  const { registration, performedAt } = weighings;
+  return database
+    .select({ id: reports.id, number: reports.number, registration, performedAt })
+    .from(reports)
+    .innerJoin(weighings, eq(weighings.id, reports.weighingId))
+    .where(condition)
+    .orderBy(desc(performedAt))
+    .all();
+}
+
 /** Inserts the weighing with its result and report. No weighing with that id may exist. */
 export function insertReport(database: Database, { report, weighing, result }: SavedReport): void {
   runTransaction(database, (transaction) => {
@@ -66,6 +102,17 @@ export function insertReport(database: Database, { report, weighing, result }: S
       .insert(reports)
       .values({ ...report, weighingId: weighing.id })
       .run();
+  });
+}
+
+/** Deleting the weighing cascades to its readings, corrections, photos, result and report. */
+export function deleteReportRows(database: Database, reportId: string): void {
+  runTransaction(database, (transaction) => {
+    const weighingIds = transaction
+      .select({ id: reports.weighingId })
+      .from(reports)
+      .where(eq(reports.id, reportId));
+    transaction.delete(weighings).where(inArray(weighings.id, weighingIds)).run();
   });
 }
 

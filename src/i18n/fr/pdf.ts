@@ -1,3 +1,36 @@
 import type { Messages } from '../en';
 
-export const pdf: Messages['pdf'] = {};
+export const pdf: Messages['pdf'] = {
+  title: 'Rapport de pesée',
+  number: 'N° %{number}',
+  copy: 'Copie',
+  copyIssuedOn: 'émise le %{date}',
+  supersedes: 'Annule et remplace le n° %{number} du %{date}',
+  change: 'Depuis ce rapport : %{weight}, CG %{cg}',
+  conditions: 'Aéronef et conditions',
+  serial: 'Numéro de série',
+  operator: 'Exploitant',
+  location: 'Lieu',
+  equipmentList: 'Liste d’équipement',
+  arms: 'Bras de levier',
+  readings: 'Relevés',
+  drawingTitle: {
+    metric: 'Centrage, en millimètres depuis la référence',
+    imperial: 'Centrage, en pouces depuis la référence',
+  },
+  mains: 'Train principal',
+  chord: 'Bord d’attaque de la CMA %{lemac} · CMA %{macLength}',
+  scales: 'Balances',
+  calibration: {
+    due: 'à étalonner le %{date}',
+    overdue: 'étalonnage échu le %{date}',
+    notRecorded: 'étalonnage non renseigné',
+  },
+  photos: 'Photos',
+  missingPhoto: 'Photo indisponible',
+  remarks: 'Observations',
+  weighedBy: 'Pesée effectuée par',
+  licenceNumber: 'N° de licence ou d’agrément',
+  date: 'Date',
+  signature: 'Signature',
+};

@@ -1,3 +1,36 @@
 import type { Messages } from '../en';
 
-export const pdf: Messages['pdf'] = {};
+export const pdf: Messages['pdf'] = {
+  title: 'Hava aracı tartım raporu',
+  number: 'No. %{number}',
+  copy: 'Kopya',
+  copyIssuedOn: '%{date} tarihinde düzenlendi',
+  supersedes: '%{date} tarihli %{number} no.lu raporun yerine geçer',
+  change: 'O rapora göre: %{weight}, CG %{cg}',
+  conditions: 'Hava aracı ve koşullar',
+  serial: 'Seri numarası',
+  operator: 'İşletici',
+  location: 'Tartım yeri',
+  equipmentList: 'Ekipman listesi',
+  arms: 'Moment kolları',
+  readings: 'Okunan değerler',
+  drawingTitle: {
+    metric: 'Ağırlık merkezi, referans hattından milimetre',
+    imperial: 'Ağırlık merkezi, referans hattından inç',
+  },
+  mains: 'Ana takım',
+  chord: 'LEMAC %{lemac} · MAC %{macLength}',
+  scales: 'Teraziler',
+  calibration: {
+    due: 'kalibrasyon bitişi %{date}',
+    overdue: 'kalibrasyon süresi %{date} tarihinde doldu',
+    notRecorded: 'kalibrasyon kaydedilmedi',
+  },
+  photos: 'Fotoğraflar',
+  missingPhoto: 'Fotoğraf artık mevcut değil',
+  remarks: 'Açıklamalar',
+  weighedBy: 'Tartımı yapan',
+  licenceNumber: 'Lisans veya onay no.',
+  date: 'Tarih',
+  signature: 'İmza',
+};

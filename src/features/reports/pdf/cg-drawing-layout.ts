@@ -1,0 +1,79 @@
+import { canDeriveArms } from '@/domain/arms';
+import {
+  createAxis,
+  estimateTextWidth,
+  groupPointsByArm,
+  placeLabels,
+  type LabelBox,
+  type LabelPlacement,
+} from '@/domain/balance-diagram';
+import { formatQuantity } from '@/domain/format-quantity';
+import { resolveText } from '@/domain/language';
+import { getPointLoads } from '@/domain/weighing-result';
+
+import type { ReportDocument } from './report-document';
+
+export const LABEL_FONT_SIZE = 7.5;
+const AXIS_PADDING = 40;
+const MAX_POINT_NAME_WIDTH = 110;
+
+interface Label extends LabelBox {
+  kind: 'cg' | 'datum' | 'limit' | 'point';
+  /** A user's point name, cut short where it is wider than its box. `text` is never cut. */
+  name: string;
+  text: string;
+}
+export type PlacedLabel = Label & LabelPlacement;
+
+/** Every x coordinate of the drawing, in points. Each mark has one label. */
+export interface CgDrawingLayout {
+  labelsAbove: PlacedLabel[];
+  labelsBelow: PlacedLabel[];
+}
+
+export function layOutCgDrawing(document: ReportDocument, width: number): CgDrawingLayout {
+  const { weighing, result, format, t } = document;
+  const { fwdLimit, aftLimit } = weighing.templateSnapshot;
+  const formatArm = (arm: number): string => formatQuantity(arm, 'length', format).value;
+  const limits = [
+    { arm: fwdLimit, key: 'balance.forwardLimit' } as const,
+    { arm: aftLimit, key: 'balance.aftLimit' } as const,
+  ].flatMap(({ arm, key }) =>
+    arm === null ? [] : [{ arm, text: t(key, { value: formatArm(arm) }) }],
+  );
+  const points = listPointMarks(document);
+
+  const arms = [0, result.cgLength, ...[...limits, ...points].map(({ arm }) => arm)];
+  const getX = createAxis(arms, width, AXIS_PADDING);
+  const createLabel = (kind: Label['kind'], arm: number, text: string, name = ''): Label => {
+    const nameWidth = Math.min(estimateTextWidth(name, LABEL_FONT_SIZE), MAX_POINT_NAME_WIDTH);
+    const textWidth = estimateTextWidth(` ${text}`, LABEL_FONT_SIZE);
+    return { kind, name, text, x: getX(arm), width: nameWidth + textWidth };
+  };
+
+  const labelsAbove = [
+    createLabel('cg', result.cgLength, `${t('balance.cg')} ${formatArm(result.cgLength)}`),
+    createLabel('datum', 0, t('balance.datum')),
+  ];
+  const labelsBelow = [
+    ...limits.map(({ arm, text }) => createLabel('limit', arm, text)),
+    ...points.map(({ arm, name }) => createLabel('point', arm, formatArm(arm), name)),
+  ];
+  return {
+    labelsAbove: placeLabels(labelsAbove, width),
+    labelsBelow: placeLabels(labelsBelow, width),
+  };
+}
+
+function listPointMarks({ weighing, format, t }: ReportDocument): { arm: number; name: string }[] {
+  const hasOneMainPair = canDeriveArms(weighing.readings.map(({ position }) => position));
+  return groupPointsByArm(getPointLoads(weighing) ?? []).map(({ arm, points }) => {
+    const readings = points.map(({ reading }) => reading);
+    const isMainPair =
+      hasOneMainPair &&
+      readings.length === 2 &&
+      readings.every(({ position }) => position === 'left' || position === 'right');
+    const labels = readings.map(({ pointLabel }) => resolveText(pointLabel, format.language));
+    return { arm, name: isMainPair ? t('pdf.mains') : labels.join(', ') };
+  });
+}

@@ -1,0 +1,66 @@
+import type { CorrectionRow, LoadRow, PointRow } from '@/domain/report-model';
+import { describeCorrection, describeCorrectionVolume } from '@/i18n/describe-balance';
+import type { Translate } from '@/i18n/translate';
+
+import { html, type Html } from './html';
+import type { ReportDocument } from './report-document';
+
+/** Unlike the other sections, the table can run over pages. */
+export function renderReadings({ model, t }: ReportDocument): Html {
+  const { units, correctionRows } = model;
+  // With no corrections the as-weighed row is the result, and takes the result's name.
+  const correctedRows = correctionRows.length > 0 && [
+    renderSpanningRow(t('balance.resultKind.asWeighed'), model.asWeighedRow, 'total'),
+    correctionRows.map((row) => renderCorrectionRow(row, t)),
+  ];
+  return html`<section class="breakable">
+    <div class="section-heading">
+      <h2>${t('pdf.readings')}</h2>
+      <strong>${model.hasManualValues && t('balance.manualValues')}</strong>
+    </div>
+    <table>
+      <thead>
+        <tr class="label">
+          <th>${t('balance.point')}</th>
+          <th>${t('balance.gross')} ${units.weight}</th>
+          <th>${t('balance.tare')} ${units.weight}</th>
+          <th>${t('balance.net')} ${units.weight}</th>
+          <th>${t('balance.arm')} ${units.arm}</th>
+          <th>${t('balance.moment')} ${units.moment}</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${model.pointRows.map(renderPointRow)} ${correctedRows}
+        ${renderSpanningRow(t(`balance.resultKind.${model.kind}`), model.resultRow, 'total')}
+      </tbody>
+    </table>
+  </section>`;
+}
+
+function renderPointRow(row: PointRow): Html {
+  return html`<tr>
+    ${renderCells([row.label, row.gross, row.tare, row.weight, row.arm, row.moment])}
+  </tr>`;
+}
+
+function renderCorrectionRow(row: CorrectionRow, t: Translate): Html {
+  const { fuelType } = row.correction;
+  const description = [
+    describeCorrection(row.correction, t),
+    fuelType && t(`balance.fuelType.${fuelType}`),
+    describeCorrectionVolume(row, t),
+  ];
+  const label = description.filter((part) => part !== null).join(', ');
+  return renderSpanningRow(label, row, 'correction');
+}
+
+function renderSpanningRow(label: string, row: LoadRow, kind: 'total' | 'correction'): Html {
+  return html`<tr class="${kind}">
+    <td colspan="3">${label}</td>
+    ${renderCells([row.weight, row.arm, row.moment])}
+  </tr>`;
+}
+
+function renderCells(values: readonly string[]): Html[] {
+  return values.map((value) => html`<td>${value}</td>`);
+}
