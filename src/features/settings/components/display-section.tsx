@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { RowGroup, Section } from '@/components/ui';
+import { LANGUAGES, type Language } from '@/domain/language';
+import { APPEARANCES } from '@/domain/settings';
+import { useTranslation } from '@/i18n/use-translation';
+
+import { ChoiceSetting } from './choice-setting';
+
+/** Each in its own language, so that a user can find theirs from any other. */
+const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Français', tr: 'Türkçe' };
+
+export function DisplaySection(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section label={t('settings.display')}>
+      <RowGroup>
+        <ChoiceSetting
+          name="language"
+          icon="language"
+          title={t('settings.language.title')}
+          subtitle={t('settings.language.subtitle')}
+          values={LANGUAGES}
+          getLabel={(language) => LANGUAGE_NAMES[language]}
+        />
+        <ChoiceSetting
+          name="appearance"
+          icon="contrast"
+          title={t('settings.appearance.title')}
+          values={APPEARANCES}
+          getLabel={(appearance) => t(`settings.appearance.${appearance}`)}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
