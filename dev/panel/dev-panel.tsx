@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { PreviewHandle } from '../preview/preview-handle';
+import { SampleDataControls } from './sample-data-controls';
 import { ScaleControls } from './scale-controls';
 
 export function DevPanel({ preview }: { preview: PreviewHandle }): ReactElement {
@@ -10,6 +11,10 @@ export function DevPanel({ preview }: { preview: PreviewHandle }): ReactElement 
       <section>
         <h2>Scales</h2>
         <ScaleControls link={preview.scaleLink} />
+      </section>
+      <section>
+        <h2>Sample data</h2>
+        <SampleDataControls preview={preview} />
       </section>
       <section>
         <h2>Phone</h2>

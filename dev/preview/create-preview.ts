@@ -2,6 +2,7 @@ import type { PickedDocument, Services } from '@/services/services';
 
 import { createCessnaScales } from '../fake-scales';
 import { FakeScaleLink } from '../FakeScaleLink';
+import { addSampleData } from './add-sample-data';
 import { openBrowserFileStorage } from './browser-file-storage';
 import { databaseStore, fileStore } from './browser-store';
 import { DatePicker } from './date-picker';
@@ -54,6 +55,7 @@ export async function createPreview(): Promise<PreviewHandle> {
     printedFiles: [],
     systemSettingsOpenCount: 0,
     resetInstallation,
+    addSampleData: (reportCount) => addSampleData(sqliteClient, reportCount),
     services: {
       openDatabase: async () => sqliteClient.asSqliteDatabase(),
       keyValueStorage: {

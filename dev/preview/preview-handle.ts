@@ -15,6 +15,8 @@ export interface PreviewHandle {
   systemSettingsOpenCount: number;
   /** Deletes the database, the files and the settings, and restarts the app. */
   resetInstallation(): Promise<void>;
+  /** Adds generated templates, scales and reports. The app shows them after a reload. */
+  addSampleData(reportCount: number): Promise<void>;
 }
 
 /** Dispatched on the parent window when the app in the frame has set `window.aplomb`. */

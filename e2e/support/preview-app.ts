@@ -33,6 +33,13 @@ export class PreviewApp {
     return previewHandle.evaluate(callback as (preview: PreviewHandle) => Result, argument);
   }
 
+  /** Adds generated templates, scales and reports, and restarts the app to show them. */
+  async addSampleData(reportCount: number): Promise<void> {
+    await this.controlFakes((preview, count) => preview.addSampleData(count), reportCount);
+    await this.page.reload();
+    await this.page.waitForFunction(() => 'aplomb' in window);
+  }
+
   /** Waits for a file that was shared and not read yet. */
   async readSharedFile(): Promise<StoredFile> {
     const fileHandle = await this.page.waitForFunction(() => window.aplomb.sharedFiles.pop());
