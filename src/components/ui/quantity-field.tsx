@@ -62,7 +62,10 @@ export function QuantityField({
   const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const { text, failure, changeText } = useQuantityInput({ quantity, format, value }, onChange);
+  const { text, failure, changeText, finishEditing } = useQuantityInput(
+    { quantity, format, value },
+    onChange,
+  );
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
   // A lone sign or decimal mark is the start of a number while the user is still typing.
@@ -110,6 +113,7 @@ export function QuantityField({
             onFocus={() => setIsFocused(true)}
             onBlur={() => {
               setIsFocused(false);
+              finishEditing();
               onBlur?.();
             }}
             style={[

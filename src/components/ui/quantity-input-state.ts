@@ -24,6 +24,10 @@ export interface QuantityInputState {
   pendingValues: readonly (number | null)[];
 }
 
+function toNullable(value: number | null): number | null {
+  return Number.isNaN(value) ? null : value;
+}
+
 function getFormatKey({ quantity, format }: QuantityInputProps): string {
   return [quantity, format.language, format.storedUnitSystem, format.displayUnitSystem].join();
 }
@@ -31,7 +35,7 @@ function getFormatKey({ quantity, format }: QuantityInputProps): string {
 export function createInputState(props: QuantityInputProps): QuantityInputState {
   const { value, quantity, format } = props;
   return {
-    text: formatFieldText(Number.isNaN(value) ? null : value, quantity, format),
+    text: formatFieldText(toNullable(value), quantity, format),
     failure: null,
     value,
     formatKey: getFormatKey(props),
@@ -50,10 +54,19 @@ export function reconcileInputState(
   const isSameFormat = formatKey === state.formatKey;
   if (isSameValue && isSameFormat) return state;
 
-  const pendingIndex = state.pendingValues.indexOf(Number.isNaN(value) ? null : value);
-  const isOutsideChange = !isSameValue && pendingIndex === -1;
+  const pendingIndex = state.pendingValues.indexOf(toNullable(value));
+  const isOutsideChange = !isSameValue && !Number.isNaN(value) && pendingIndex === -1;
   if (isOutsideChange || (!isSameFormat && state.failure === null)) return createInputState(props);
   return { ...state, value, formatKey, pendingValues: state.pendingValues.slice(pendingIndex + 1) };
+}
+
+/** A value that repeats the previous one changes no prop, so it is not expected back. */
+export function addPendingValue(
+  state: QuantityInputState,
+  value: number | null,
+): QuantityInputState['pendingValues'] {
+  const previousValue = [toNullable(state.value), ...state.pendingValues].at(-1);
+  return value === previousValue ? state.pendingValues : [...state.pendingValues, value];
 }
 
 /** The value is null for a blank and for a failure, so a stale number never survives bad text. */

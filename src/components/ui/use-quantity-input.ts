@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import {
+  addPendingValue,
   createInputState,
   parseInputText,
   reconcileInputState,
@@ -12,6 +13,7 @@ interface QuantityInput {
   text: string;
   failure: ParseFailure | null;
   changeText: (text: string) => void;
+  finishEditing: () => void;
 }
 
 export function useQuantityInput(
@@ -29,10 +31,15 @@ export function useQuantityInput(
       ...current,
       text,
       failure,
-      pendingValues: [...current.pendingValues, value],
+      pendingValues: addPendingValue(current, value),
     }));
     onChange(value, failure === null);
   }
 
-  return { text: state.text, failure: state.failure, changeText };
+  /** Only the last value matches the text, so any other that arrives from now on replaces it. */
+  function finishEditing(): void {
+    setState((current) => ({ ...current, pendingValues: current.pendingValues.slice(-1) }));
+  }
+
+  return { text: state.text, failure: state.failure, changeText, finishEditing };
 }

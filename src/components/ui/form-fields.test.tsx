@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { MAX_LINE_LENGTH } from '@/domain/text';
+import { useFigureFormat } from '@/store/use-figure-format';
+
+import { Button } from './button';
+import { FormQuantityField, FormTextField } from './form-fields';
+
+const schema = z.object({
+  operator: z.string().max(MAX_LINE_LENGTH, 'common.tooLong'),
+  arm: z.number().max(100).nullable(),
+  tare: z.number('common.required'),
+});
+
+function renderForm() {
+  const onSubmit = jest.fn();
+  function Form() {
+    const format = useFigureFormat('metric', 'metric');
+    const { control, handleSubmit, reset } = useForm({
+      resolver: zodResolver(schema),
+      defaultValues: { operator: '', arm: null, tare: 2 },
+    });
+    const fieldProps = { control, format };
+    return (
+      <>
+        <FormTextField control={control} name="operator" label="Operator" />
+        <FormQuantityField {...fieldProps} name="arm" label="Arm" quantity="length" />
+        <FormQuantityField {...fieldProps} name="tare" label="Tare" quantity="weight" />
+        <Button label="Save" onPress={handleSubmit((values) => onSubmit(values))} />
+        <Button label="Reset" onPress={() => reset()} />
+      </>
+    );
+  }
+  render(<Form />);
+  return onSubmit;
+}
+
+const setText = (label: string, text: string) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const pressButton = (name: string) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+it('submits typed numbers, and null for an optional blank', async () => {
+  const onSubmit = renderForm();
+  await setText('Tare', '4,5');
+  await pressButton('Save');
+  expect(onSubmit).toHaveBeenCalledWith({ operator: '', arm: null, tare: 4.5 });
+});
+
+it('refuses unparseable text in an optional field', async () => {
+  const onSubmit = renderForm();
+  await setText('Arm', '1.2.3');
+  await pressButton('Save');
+  expect(onSubmit).not.toHaveBeenCalled();
+  expect(screen.getByLabelText('Arm')).toHaveDisplayValue('1.2.3');
+});
+
+it('refuses a cleared required field instead of restoring its default', async () => {
+  const onSubmit = renderForm();
+  await setText('Tare', '');
+  await pressButton('Save');
+  expect(onSubmit).not.toHaveBeenCalled();
+  expect(screen.getByText('This is required.')).toBeOnTheScreen();
+});
+
+it('clears unparseable text when the form is reset', async () => {
+  renderForm();
+  await setText('Arm', 'a');
+  await setText('Arm', 'ab');
+  await pressButton('Reset');
+  expect(screen.getByLabelText('Arm')).toHaveDisplayValue('');
+});
+
+it('keeps overlong text and names the limit', async () => {
+  renderForm();
+  await setText('Operator', 'x'.repeat(121));
+  await pressButton('Save');
+  expect(screen.getByText('Too long: use at most 120 characters.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Operator')).toHaveDisplayValue('x'.repeat(121));
+});
+
+it('never shows an untranslated zod message', async () => {
+  renderForm();
+  await setText('Arm', '101');
+  await pressButton('Save');
+  expect(screen.getByText('Check this value.')).toBeOnTheScreen();
+});
