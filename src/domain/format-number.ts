@@ -3,8 +3,8 @@ import { I18n } from 'i18n-js';
 import { NUMBER_SEPARATORS, type Language } from './language';
 
 const MINUS_SIGN = '−';
-/** Drops binary floating-point error, so that a computed 2.675 rounds as the decimal 2.675. */
-const SIGNIFICANT_DIGITS = 14;
+const RELIABLE_SIGNIFICANT_DIGITS = 14;
+const RELIABLE_FRACTION_DIGITS = 10;
 
 // Intl.NumberFormat rounds differently on each platform; i18n-js rounds half away from zero.
 const numberHelpers = new I18n();
@@ -21,7 +21,7 @@ export interface NumberOptions {
 export function formatNumber(value: number, language: Language, options: NumberOptions): string {
   const { fractionDigits, isGrouped = true, hasTrailingZeros = true, hasPlusSign } = options;
   const { decimal, group } = NUMBER_SEPARATORS[language];
-  const rounded = numberHelpers.numberToRounded(Math.abs(value).toPrecision(SIGNIFICANT_DIGITS), {
+  const rounded = numberHelpers.numberToRounded(removeBinaryError(Math.abs(value)), {
     precision: fractionDigits,
     separator: decimal,
     delimiter: isGrouped ? group : '',
@@ -35,6 +35,11 @@ export function formatNumber(value: number, language: Language, options: NumberO
 
 export function isZeroText(formattedNumber: string): boolean {
   return !/[1-9]/.test(formattedNumber);
+}
+
+/** 100.05 − 100 is 0.04999… in binary floating point, and must round as the decimal 0.05. */
+function removeBinaryError(value: number): string {
+  return Number(value.toFixed(RELIABLE_FRACTION_DIGITS)).toPrecision(RELIABLE_SIGNIFICANT_DIGITS);
 }
 
 function removeTrailingZeros(text: string, decimalMark: string): string {

@@ -1,0 +1,93 @@
+import {
+  buildCapturedWeighing,
+  buildCorrection,
+  buildTemplate,
+} from '../../dev/testing/weighing-builders';
+import { setMeasuredArms } from './arms';
+import { duplicateWeighing, replaceTemplate } from './create-weighing';
+
+const context = { createId: () => 'new-id', now: 9000, unitSystem: 'metric' };
+const template = buildTemplate();
+const details = {
+  registration: 'F-GXYZ',
+  serial: '2210',
+  operator: 'Aero club',
+  location: 'Hangar 2',
+  equipmentRef: 'EL-7',
+};
+const previous = buildCapturedWeighing(template, undefined, {
+  ...details,
+  state: 'saved',
+  fuelState: 'full',
+  oilState: 'full',
+  remarks: 'After repaint',
+  manuallyEdited: true,
+  corrections: [buildCorrection()],
+  photos: [{ id: 'photo', fileUri: 'photos/photo.jpg', takenAt: 1 }],
+});
+const measured = setMeasuredArms(previous, [254, 1016, 1016], 500);
+const getArms = (weighing) => weighing.readings.map(({ arm }) => arm);
+
+describe('duplicateWeighing', () => {
+  it('keeps the aircraft details in a draft dated now', () => {
+    expect(duplicateWeighing(previous, template, context)).toMatchObject({
+      ...details,
+      state: 'draft',
+      performedAt: 9000,
+    });
+  });
+
+  it('clears everything that belongs to the earlier weighing', () => {
+    expect(duplicateWeighing(previous, template, context)).toMatchObject({
+      fuelState: null,
+      oilState: null,
+      remarks: '',
+      manuallyEdited: false,
+      corrections: [],
+      photos: [],
+      readings: [{ gross: null }, { gross: null }, { gross: null }],
+    });
+  });
+
+  it('takes a new snapshot of the current template', () => {
+    const edited = { ...template, aftLimit: 1200 };
+    expect(duplicateWeighing(previous, edited, context).templateSnapshot).toBe(edited);
+  });
+
+  it('keeps the old snapshot when the template is hidden', () => {
+    const hidden = { ...template, aftLimit: 1200, isHidden: true };
+    expect(duplicateWeighing(previous, hidden, context).templateSnapshot).toBe(template);
+  });
+
+  it('keeps measured arms with their measurement date', () => {
+    const duplicate = duplicateWeighing(measured, template, context);
+    expect([getArms(duplicate), duplicate.armsMeasuredAt]).toEqual([[254, 1016, 1016], 500]);
+  });
+
+  it('converts measured arms when the template changed its units', () => {
+    expect(
+      getArms(duplicateWeighing(measured, { ...template, unitSystem: 'imperial' }, context)),
+    ).toEqual([10, 40, 40]);
+  });
+
+  it.each([
+    ['datum', { datumNote: 'Firewall' }],
+    ['point order', { points: [...template.points].reverse() }],
+    ['point count', { points: template.points.slice(0, 2) }],
+  ])('drops measured arms when the template changed its %s', (_name, changes) => {
+    expect(
+      duplicateWeighing(measured, { ...template, ...changes }, context).armsMeasuredAt,
+    ).toBeNull();
+  });
+});
+
+it('drops the figures of the old datum when the template is replaced', () => {
+  const replaced = replaceTemplate(measured, buildTemplate({}, [5, 50, 50]), context.createId);
+  expect(replaced).toMatchObject({
+    ...details,
+    state: 'draft',
+    armsMeasuredAt: null,
+    corrections: [],
+    readings: [5, 50, 50].map((arm) => ({ arm, gross: null })),
+  });
+});

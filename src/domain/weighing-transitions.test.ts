@@ -1,0 +1,137 @@
+import {
+  buildCapturedWeighing,
+  buildCorrection,
+  buildDraft,
+} from '../../dev/testing/weighing-builders';
+import {
+  assignScale,
+  beginEditing,
+  captureWeighing,
+  editReading,
+  finishEditing,
+  hasManualValues,
+  markSaved,
+  reopenWeighing,
+  setReadingSource,
+  setStep,
+  updateReading,
+} from './weighing-transitions';
+
+const draft = buildDraft();
+const captured = captureWeighing(draft, [200, 400, 400]);
+const [noseId, leftId] = draft.readings.map(({ id }) => id);
+const edited = finishEditing(editReading(beginEditing(captured), noseId, { gross: 201 }));
+const getGrossWeights = (weighing) => weighing.readings.map(({ gross }) => gross);
+
+describe('captureWeighing', () => {
+  it('stores the gross weights unrounded', () => {
+    const weighing = captureWeighing(draft, [200.123456, 400, 400]);
+    expect([weighing.state, getGrossWeights(weighing)]).toEqual([
+      'captured',
+      [200.123456, 400, 400],
+    ]);
+  });
+
+  it.each([[[200, 400]], [[0, 0, 0]], [[-1, 400, 400]], [[20_001, 400, 400]]])(
+    'refuses %p',
+    (weights) => {
+      expect(() => captureWeighing(draft, weights)).toThrow(
+        'incomplete reading or no total weight',
+      );
+    },
+  );
+});
+
+describe('editing', () => {
+  it('returns a captured weighing to draft with its values', () => {
+    expect(beginEditing(captured)).toMatchObject({ state: 'draft', readings: captured.readings });
+  });
+
+  it.each([{ gross: 201 }, { tare: 1 }])('flags the change %p', (patch) => {
+    expect(editReading(beginEditing(captured), noseId, patch).manuallyEdited).toBe(true);
+  });
+
+  it('does not flag a value that is typed again unchanged', () => {
+    expect(editReading(beginEditing(captured), noseId, { gross: 200 }).manuallyEdited).toBe(false);
+  });
+
+  it('clears the flag when every point is recaptured from scales', () => {
+    expect(captureWeighing(reopenWeighing(edited), [200, 400, 400]).manuallyEdited).toBe(false);
+  });
+
+  it('keeps the flag when a recaptured point is typed', () => {
+    expect(
+      captureWeighing(setReadingSource(edited, noseId, 'manual'), [200, 400, 400]).manuallyEdited,
+    ).toBe(true);
+  });
+});
+
+describe('reopening', () => {
+  it('clears scale values and keeps typed ones', () => {
+    const mixed = captureWeighing(setReadingSource(draft, noseId, 'manual'), [200, 400, 400]);
+    expect(getGrossWeights(reopenWeighing(mixed))).toEqual([200, null, null]);
+  });
+
+  it('does not happen on a visit to an earlier step', () => {
+    expect(setStep(captured, 'live')).toBe(captured);
+  });
+
+  it('happens when a tare changes outside Edit values', () => {
+    expect(updateReading(captured, noseId, { tare: 2 }).state).toBe('draft');
+  });
+
+  it('never turns a scale value into a typed one', () => {
+    expect(setReadingSource(captured, noseId, 'manual').readings[0].gross).toBeNull();
+  });
+});
+
+describe('assignScale', () => {
+  const tared = updateReading(assignScale(draft, noseId, 'A'), noseId, { tare: 2 });
+
+  it('takes the scale from the point that had it', () => {
+    expect(assignScale(tared, leftId, 'A').readings.map(({ scaleId }) => scaleId)).toEqual([
+      null,
+      'A',
+      null,
+    ]);
+  });
+
+  it('resets the tare when the scale changes', () => {
+    expect(assignScale(tared, noseId, 'B').readings[0].tare).toBe(0);
+  });
+
+  it('keeps the tare when the same scale is chosen again', () => {
+    expect(assignScale(tared, noseId, 'A').readings[0].tare).toBe(2);
+  });
+});
+
+describe('markSaved', () => {
+  it('refuses a draft', () => {
+    expect(() => markSaved(draft)).toThrow('has state "draft"');
+  });
+
+  it('refuses corrections that leave no weight', () => {
+    const corrections = [buildCorrection({ amount: { type: 'weight', weight: 1000 } })];
+    expect(() => markSaved(buildCapturedWeighing(undefined, undefined, { corrections }))).toThrow(
+      'leave no weight',
+    );
+  });
+
+  it.each([
+    ['reopenWeighing', reopenWeighing],
+    ['beginEditing', beginEditing],
+    ['captureWeighing', (weighing) => captureWeighing(weighing, [1, 1, 1])],
+    ['updateReading', (weighing) => updateReading(weighing, noseId, { tare: 1 })],
+    ['editReading', (weighing) => editReading(weighing, noseId, { tare: 1 })],
+  ])('makes %s fail afterwards', (_name, transition) => {
+    expect(() => transition(markSaved(captured))).toThrow('has state "saved"');
+  });
+});
+
+it.each([
+  ['scale readings alone', false, captured],
+  ['one typed point', true, setReadingSource(draft, noseId, 'manual')],
+  ['an edited value', true, edited],
+])('hasManualValues for %s is %p', (_name, expected, weighing) => {
+  expect(hasManualValues(weighing)).toBe(expected);
+});
