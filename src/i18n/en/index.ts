@@ -9,6 +9,7 @@ import { photos } from './photos';
 import { reports } from './reports';
 import { scales } from './scales';
 import { settings } from './settings';
+import { startup } from './startup';
 import { templates } from './templates';
 import { ui } from './ui';
 import { weighing } from './weighing';
@@ -25,6 +26,7 @@ export const en = {
   reports,
   scales,
   settings,
+  startup,
   templates,
   ui,
   weighing,

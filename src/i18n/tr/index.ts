@@ -10,6 +10,7 @@ import { photos } from './photos';
 import { reports } from './reports';
 import { scales } from './scales';
 import { settings } from './settings';
+import { startup } from './startup';
 import { templates } from './templates';
 import { ui } from './ui';
 import { weighing } from './weighing';
@@ -26,6 +27,7 @@ export const tr: Messages = {
   reports,
   scales,
   settings,
+  startup,
   templates,
   ui,
   weighing,

@@ -1,0 +1,17 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/theme';
+
+/** A screen with no header, for when the navigator or its route is not available. */
+export function MessageScreen({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
+      <ScrollView contentContainerStyle={styles.fill}>{children}</ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -1,0 +1,50 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { DialogHost, showErrorToast, ToastHost } from '@/components/ui';
+import { DatabaseContext } from '@/db/database-context';
+import { createQueryClient } from '@/db/query-client';
+import { useTheme } from '@/theme';
+
+import { StartupErrorScreen } from './startup-error-screen';
+import { useStartup } from './use-startup';
+
+export function RootLayout(): ReactElement | null {
+  const { state, retryStartup } = useStartup();
+  const { colors, colorScheme } = useTheme();
+  const [queryClient] = useState(() => createQueryClient(showErrorToast));
+  const backgroundColor = colors.background;
+
+  // The native root view shows behind screen transitions and the keyboard.
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(backgroundColor);
+  }, [backgroundColor]);
+
+  if (state.status === 'loading') return null;
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      {state.status === 'failed' ? (
+        <StartupErrorScreen error={state.error} onRetry={retryStartup} />
+      ) : (
+        <DatabaseContext value={state.database}>
+          <QueryClientProvider client={queryClient}>
+            <KeyboardProvider>
+              <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+              <DialogHost />
+              <ToastHost />
+            </KeyboardProvider>
+          </QueryClientProvider>
+        </DatabaseContext>
+      )}
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

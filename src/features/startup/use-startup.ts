@@ -1,0 +1,44 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync as loadFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import type { Database } from '@/db/database';
+import { prepareDatabase } from '@/db/prepare-database';
+import type { Services } from '@/services/services';
+import { useServices } from '@/services/services-context';
+import { loadSettings } from '@/store/settings';
+import { fontSources } from '@/theme';
+
+type StartupState =
+  | { status: 'loading' }
+  | { status: 'ready'; database: Database }
+  | { status: 'failed'; error: unknown };
+
+/** Fonts and settings load first, so that a database error is shown in the user's language. */
+async function startApp(services: Services): Promise<StartupState> {
+  try {
+    await Promise.all([
+      loadFonts({ ...fontSources, ...Ionicons.font }),
+      loadSettings(services.keyValueStorage),
+    ]);
+    return { status: 'ready', database: await prepareDatabase(await services.openDatabase()) };
+  } catch (error) {
+    return { status: 'failed', error };
+  }
+}
+
+export function useStartup(): { state: StartupState; retryStartup: () => Promise<void> } {
+  const services = useServices();
+  const [state, setState] = useState<StartupState>({ status: 'loading' });
+
+  useEffect(() => {
+    void startApp(services).then(setState);
+  }, [services]);
+
+  useEffect(() => {
+    if (state.status !== 'loading') void SplashScreen.hideAsync();
+  }, [state.status]);
+
+  return { state, retryStartup: () => startApp(services).then(setState) };
+}
