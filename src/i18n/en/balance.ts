@@ -77,4 +77,6 @@ export const balance = {
     unexpectedFuel: '“%{correction}” does not match the fuel state (%{state}).',
     unexpectedOil: '“%{correction}” does not match the oil state (%{state}).',
   },
+  datumSide: { forward: 'forward of datum', aft: 'aft of datum' },
+  gauge: 'Centre of gravity gauge, from %{from} to %{to}',
 };

@@ -89,4 +89,6 @@ export const balance: Messages['balance'] = {
     unexpectedFuel: '« %{correction} » ne correspond pas à l’état du carburant (%{state}).',
     unexpectedOil: '« %{correction} » ne correspond pas à l’état de l’huile (%{state}).',
   },
+  datumSide: { forward: 'en avant de la référence', aft: 'en arrière de la référence' },
+  gauge: 'Jauge de centrage, de %{from} à %{to}',
 };

@@ -79,4 +79,6 @@ export const balance: Messages['balance'] = {
     unexpectedFuel: '“%{correction}” yakıt durumuyla (%{state}) uyuşmuyor.',
     unexpectedOil: '“%{correction}” yağ durumuyla (%{state}) uyuşmuyor.',
   },
+  datumSide: { forward: 'referans hattının önünde', aft: 'referans hattının arkasında' },
+  gauge: 'Ağırlık merkezi göstergesi, %{from} ile %{to} arası',
 };
