@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { RowGroup, Section } from '@/components/ui';
-import { LANGUAGES, type Language } from '@/domain/language';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/language';
 import { APPEARANCES } from '@/domain/settings';
 import { useTranslation } from '@/i18n/use-translation';
 
 import { ChoiceSetting } from './choice-setting';
-
-/** Each in its own language, so that a user can find theirs from any other. */
-const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Français', tr: 'Türkçe' };
 
 export function DisplaySection(): ReactElement {
   const { t } = useTranslation();
