@@ -2,11 +2,11 @@ import type { Messages } from '../en';
 
 export const pdf: Messages['pdf'] = {
   title: 'Rapport de pesée',
-  number: 'N° %{number}',
+  number: 'N° %{number}',
   copy: 'Copie',
   copyIssuedOn: 'émise le %{date}',
-  supersedes: 'Annule et remplace le n° %{number} du %{date}',
-  change: 'Depuis ce rapport : %{weight}, CG %{cg}',
+  supersedes: 'Annule et remplace le n° %{number} du %{date}',
+  change: 'Depuis ce rapport : %{weight}, CG %{cg}',
   conditions: 'Aéronef et conditions',
   serial: 'Numéro de série',
   operator: 'Exploitant',
@@ -30,7 +30,7 @@ export const pdf: Messages['pdf'] = {
   missingPhoto: 'Photo indisponible',
   remarks: 'Observations',
   weighedBy: 'Pesée effectuée par',
-  licenceNumber: 'N° de licence ou d’agrément',
+  licenceNumber: 'N° de licence ou d’agrément',
   date: 'Date',
   signature: 'Signature',
 };

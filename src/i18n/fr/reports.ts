@@ -1,3 +1,61 @@
 import type { Messages } from '../en';
 
-export const reports: Messages['reports'] = {};
+export const reports: Messages['reports'] = {
+  title: 'Rapport',
+  share: 'Partager',
+  print: 'Imprimer',
+  sendFailed: {
+    share: 'Le PDF n’a pas pu être partagé. Réessayez.',
+    print: 'Le PDF n’a pas pu être imprimé. Réessayez.',
+  },
+  weighingChanged:
+    'Aucun rapport n’a été enregistré, car la pesée a changé entre-temps. Vérifiez-la, puis enregistrez à nouveau.',
+  missing: { title: 'Rapport introuvable', message: 'Il n’est plus sur ce téléphone.' },
+  open: 'Ouvrir %{name} du %{date}',
+  supersededBy: {
+    title: 'Remplacé par le n° %{number}',
+    message:
+      'Cet aéronef a été pesé depuis. Utilisez le rapport le plus récent pour le chargement.',
+  },
+  supersedes: {
+    title: 'Annule et remplace le n° %{number}',
+    notStored: 'n’est plus sur ce téléphone',
+  },
+  sameNumber: {
+    title: 'Un autre rapport porte ce numéro',
+    message: 'L’un des deux provient d’une sauvegarde restaurée. Les deux sont conservés.',
+  },
+  pdf: {
+    title: 'PDF émis',
+    open: 'Afficher en plein écran',
+    rebuild: 'Régénérer le PDF',
+    rebuilding: {
+      title: 'Régénération du PDF…',
+      message: 'Il est recréé à partir du rapport enregistré, avec les mêmes valeurs.',
+    },
+    rebuildFailed: 'Le PDF n’a pas pu être régénéré',
+    unreadable: {
+      title: 'Le PDF ne peut pas être affiché',
+      message: 'Le rapport enregistré est intact et permet de recréer le PDF.',
+    },
+  },
+  copy: {
+    title: 'Émettre une copie',
+    subtitle: 'Dans une autre langue ou d’autres unités',
+    message:
+      'Elle est établie à partir du rapport enregistré et porte la mention « copie ». Le PDF émis reste inchangé.',
+    language: 'Langue',
+    units: 'Unités',
+    share: 'Partager la copie',
+    print: 'Imprimer la copie',
+    preparing: 'Préparation de la copie…',
+  },
+  duplicate: { title: 'Dupliquer en nouvelle pesée', subtitle: 'Même aéronef, nouveaux relevés' },
+  delete: {
+    action: 'Supprimer le rapport',
+    title: 'Supprimer le rapport n° %{number} ?',
+    message:
+      'Ses relevés, ses photos et son PDF seront effacés de ce téléphone. Cette action est définitive.',
+    done: 'Rapport n° %{number} supprimé',
+  },
+};

@@ -1,16 +1,27 @@
 import { html, type Html, type HtmlContent } from './html';
 
-export function renderSection(title: string, content: HtmlContent, caption = ''): Html {
-  return html`<section>
+interface SectionOptions {
+  /** Printed at the right of the title. */
+  caption?: HtmlContent;
+  /** By default a section moves to the next page whole. */
+  canSpanPages?: boolean;
+}
+
+export function renderSection(
+  title: string,
+  content: HtmlContent,
+  { caption = null, canSpanPages = false }: SectionOptions = {},
+): Html {
+  return html`<section class="${!canSpanPages && 'unbroken'}">
     <div class="section-heading">
       <h2>${title}</h2>
-      <div class="label">${caption}</div>
+      ${caption}
     </div>
     ${content}
   </section>`;
 }
 
-/** A cell of the four-column grid. A field with no value is left out. */
+/** A label above its value. A field with no value is left out. */
 export function renderField(
   label: string,
   value: HtmlContent,
@@ -28,3 +39,39 @@ export function renderNote(note: string): Html | null {
   const text = note.trim().replace(/\n\s*\n/g, '\n\n');
   return text === '' ? null : html`<span class="note">${text}</span>`;
 }
+
+export const BLOCKS_STYLE = html`<style>
+  section {
+    margin-top: var(--section-gap);
+  }
+  .unbroken {
+    break-inside: avoid;
+  }
+  .section-heading {
+    display: flex;
+    align-items: baseline;
+    justify-content: space-between;
+    margin-bottom: 2pt;
+    break-after: avoid;
+  }
+  h2 {
+    font-size: 9pt;
+    color: var(--accent);
+  }
+  .fields {
+    display: flex;
+    flex-wrap: wrap;
+  }
+  .field {
+    padding: 1.5pt 8pt 1.5pt 0;
+  }
+  .quarter {
+    width: 25%;
+  }
+  .third {
+    width: 33.3%;
+  }
+  .half {
+    flex: 1;
+  }
+</style>`;

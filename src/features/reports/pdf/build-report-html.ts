@@ -1,17 +1,18 @@
 import type { SavedReport } from '@/domain/report';
 
-import { renderCgDrawing } from './cg-drawing';
+import { BLOCKS_STYLE } from './blocks';
+import { CG_DRAWING_STYLE, renderCgDrawing } from './cg-drawing';
 import { renderConditions } from './conditions';
-import { renderHeader } from './header';
+import { HEADER_STYLE, renderHeader } from './header';
 import { html } from './html';
-import { renderPhotos } from './photos';
-import { renderReadings } from './readings';
+import { renderPageStyle } from './page-style';
+import { PHOTOS_STYLE, renderPhotos } from './photos';
+import { READINGS_STYLE, renderReadings } from './readings';
 import { renderRemarks } from './remarks';
 import { createReportDocument, type CopyOptions, type ReportImages } from './report-document';
 import { renderScales } from './scales';
-import { renderSignature } from './signature';
-import { renderStyleSheet } from './style-sheet';
-import { renderSummary } from './summary';
+import { SIGNATURE_STYLE, renderSignature } from './signature';
+import { SUMMARY_STYLE, renderSummary } from './summary';
 
 const SECTION_RENDERERS = [
   renderHeader,
@@ -23,6 +24,16 @@ const SECTION_RENDERERS = [
   renderPhotos,
   renderRemarks,
   renderSignature,
+];
+
+const SECTION_STYLES = [
+  BLOCKS_STYLE,
+  HEADER_STYLE,
+  SUMMARY_STYLE,
+  READINGS_STYLE,
+  CG_DRAWING_STYLE,
+  PHOTOS_STYLE,
+  SIGNATURE_STYLE,
 ];
 
 /** The page that the renderer prints. It reads nothing but its arguments. */
@@ -39,7 +50,7 @@ export function buildReportHtml(
         <meta charset="utf-8" />
         <meta name="format-detection" content="telephone=no, date=no, address=no" />
         <title>${weighing.registration} · ${t('pdf.title')} ${report.number}</title>
-        ${renderStyleSheet(report.printedDetails.presentation.paperSize)}
+        ${renderPageStyle(report.printedDetails.presentation.paperSize)} ${SECTION_STYLES}
       </head>
       <body>
         ${SECTION_RENDERERS.map((renderSection) => renderSection(document))}

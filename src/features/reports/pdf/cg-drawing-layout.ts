@@ -15,6 +15,7 @@ import type { ReportDocument } from './report-document';
 
 export const LABEL_FONT_SIZE = 7.5;
 const AXIS_PADDING = 40;
+const LIMIT_LABEL_GAP = 7;
 const MAX_POINT_NAME_WIDTH = 110;
 
 interface Label extends LabelBox {
@@ -22,6 +23,8 @@ interface Label extends LabelBox {
   /** A user's point name, cut short where it is wider than its box. `text` is never cut. */
   name: string;
   text: string;
+  /** Differs from `x` where the label stands beside its mark. */
+  markX: number;
 }
 export type PlacedLabel = Label & LabelPlacement;
 
@@ -48,7 +51,7 @@ export function layOutCgDrawing(document: ReportDocument, width: number): CgDraw
   const createLabel = (kind: Label['kind'], arm: number, text: string, name = ''): Label => {
     const nameWidth = Math.min(estimateTextWidth(name, LABEL_FONT_SIZE), MAX_POINT_NAME_WIDTH);
     const textWidth = estimateTextWidth(` ${text}`, LABEL_FONT_SIZE);
-    return { kind, name, text, x: getX(arm), width: nameWidth + textWidth };
+    return { kind, name, text, x: getX(arm), markX: getX(arm), width: nameWidth + textWidth };
   };
 
   const labelsAbove = [
@@ -56,13 +59,24 @@ export function layOutCgDrawing(document: ReportDocument, width: number): CgDraw
     createLabel('datum', 0, t('balance.datum')),
   ];
   const labelsBelow = [
-    ...limits.map(({ arm, text }) => createLabel('limit', arm, text)),
+    ...separateLimitLabels(limits.map(({ arm, text }) => createLabel('limit', arm, text))),
     ...points.map(({ arm, name }) => createLabel('point', arm, formatArm(arm), name)),
   ];
   return {
     labelsAbove: placeLabels(labelsAbove, width),
     labelsBelow: placeLabels(labelsBelow, width),
   };
+}
+
+/** Moves the two labels of a narrow range apart, so that they share the first row. */
+function separateLimitLabels(labels: Label[]): Label[] {
+  const [forward, aft] = labels;
+  if (forward === undefined || aft === undefined) return labels;
+  const middleX = (forward.x + aft.x) / 2;
+  return [
+    { ...forward, x: Math.min(forward.x, middleX - (forward.width + LIMIT_LABEL_GAP) / 2) },
+    { ...aft, x: Math.max(aft.x, middleX + (aft.width + LIMIT_LABEL_GAP) / 2) },
+  ];
 }
 
 function listPointMarks({ weighing, format, t }: ReportDocument): { arm: number; name: string }[] {

@@ -1,10 +1,10 @@
 import { formatQuantity } from '@/domain/format-quantity';
 
 import { renderSection } from './blocks';
-import { layOutCgDrawing, type PlacedLabel } from './cg-drawing-layout';
+import { LABEL_FONT_SIZE, layOutCgDrawing, type PlacedLabel } from './cg-drawing-layout';
 import { html, type Html } from './html';
+import { getContentWidth } from './page-style';
 import type { ReportDocument } from './report-document';
-import { getContentWidth } from './style-sheet';
 
 // In points. Marks are drawn around y = 0, the axis.
 const ROW_HEIGHT = 10;
@@ -37,7 +37,7 @@ export function renderCgDrawing(document: ReportDocument): Html {
     ${labelsBelow.map((label) => renderLabel(label, axisY + getRowOffset(label)))}
   </div>`;
   const title = t(`pdf.drawingTitle.${format.displayUnitSystem}`);
-  return renderSection(title, drawing, describeChord(document));
+  return renderSection(title, drawing, { caption: renderChord(document) });
 }
 
 function getRowOffset({ rowIndex }: PlacedLabel): number {
@@ -52,13 +52,16 @@ function renderLimitRange(labels: readonly PlacedLabel[]): Html | null {
   const [forward, aft] = labels.filter(({ kind }) => kind === 'limit');
   if (forward === undefined || aft === undefined) return null;
   const top = -RANGE_HALF_HEIGHT;
-  return html`<path class="range" d="M${forward.x} ${top}H${aft.x}V${-top}H${forward.x}z" />`;
+  return html`<path
+    class="range"
+    d="M${forward.markX} ${top}H${aft.markX}V${-top}H${forward.markX}z"
+  />`;
 }
 
 /** A label beyond the first row has a leader line to its mark. */
 function renderMark(label: PlacedLabel, direction: 1 | -1): Html {
   const leaderEnd = direction * getRowOffset(label);
-  return html`<g transform="translate(${label.x} 0)">
+  return html`<g transform="translate(${label.markX} 0)">
     ${label.rowIndex > 0 && html`<path class="leader" d="M0 0V${leaderEnd}" />`}
     ${MARKS[label.kind]}
   </g>`;
@@ -72,11 +75,68 @@ function renderLabel({ kind, name, text, left, width }: PlacedLabel, top: number
   </div>`;
 }
 
-function describeChord({ weighing, format, t }: ReportDocument): string {
+function renderChord({ weighing, format, t }: ReportDocument): Html | null {
   const { lemac, macLength } = weighing.templateSnapshot;
-  if (lemac === null || macLength === null) return '';
-  return t('pdf.chord', {
+  if (lemac === null || macLength === null) return null;
+  const chord = t('pdf.chord', {
     lemac: formatQuantity(lemac, 'length', format).value,
     macLength: formatQuantity(macLength, 'length', format).value,
   });
+  return html`<div class="label">${chord}</div>`;
 }
+
+export const CG_DRAWING_STYLE = html`<style>
+  .drawing {
+    position: relative;
+  }
+  svg {
+    display: block;
+    fill: var(--ink);
+    stroke-width: 0.75;
+  }
+  .axis {
+    stroke: var(--ink);
+  }
+  .leader {
+    stroke: var(--muted);
+    stroke-width: 0.4;
+  }
+  .range {
+    fill: #dfeee3;
+    stroke: var(--success);
+  }
+  .limit-mark {
+    stroke: var(--success);
+  }
+  .datum-mark {
+    stroke: var(--ink);
+    stroke-dasharray: 2.5 1.5;
+  }
+  .cg-mark {
+    fill: #fff;
+    stroke: var(--ink);
+    stroke-width: 1;
+  }
+  .drawing-label {
+    position: absolute;
+    display: flex;
+    justify-content: center;
+    font-size: ${LABEL_FONT_SIZE}pt;
+    color: var(--muted);
+    white-space: nowrap;
+  }
+  .drawing-label div {
+    flex: none;
+    padding: 0 1pt;
+    background: #fff;
+  }
+  .drawing-label .point-name {
+    flex: 0 1 auto;
+    overflow: hidden;
+    text-overflow: ellipsis;
+  }
+  .cg-label {
+    font-weight: 700;
+    color: var(--ink);
+  }
+</style>`;

@@ -35,5 +35,6 @@ export function renderConditions(document: ReportDocument): Html {
     t('pdf.conditions'),
     html`<div class="fields">${fields}</div>
       <div class="fields">${notes}</div>`,
+    { canSpanPages: true },
   );
 }

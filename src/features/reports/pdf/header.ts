@@ -47,3 +47,61 @@ function renderSuperseded({ report, format, t, formatLocalDate }: ReportDocument
   return html`<div>${t('pdf.supersedes', { number: superseded.number, date })}</div>
     <div>${changeText}</div>`;
 }
+
+export const HEADER_STYLE = html`<style>
+  header {
+    display: flex;
+    align-items: center;
+    padding-bottom: 7pt;
+    border-bottom: 1.5pt solid;
+  }
+  .logo {
+    flex: none;
+    height: 32pt;
+    max-width: 120pt;
+    margin-right: 9pt;
+    object-fit: contain;
+  }
+  .company {
+    flex: 1;
+    font-size: 11pt;
+    font-weight: 700;
+  }
+  .title {
+    flex: none;
+    margin-left: 12pt;
+    text-align: right;
+  }
+  h1 {
+    font-size: 14pt;
+  }
+  .identity {
+    display: flex;
+    align-items: center;
+    margin: 7pt 0;
+  }
+  .aircraft {
+    flex: 1;
+    font-size: 11pt;
+  }
+  .registration {
+    margin-right: 3pt;
+    font-size: 19pt;
+    line-height: 1.15;
+    font-weight: 700;
+  }
+  .references {
+    flex: none;
+    max-width: 55%;
+    margin-left: 12pt;
+    text-align: right;
+  }
+  .copy-mark {
+    display: inline-block;
+    padding: 0 4pt;
+    border: 1pt solid;
+    border-radius: 2pt;
+    font-weight: 700;
+    letter-spacing: 0.5pt;
+  }
+</style>`;

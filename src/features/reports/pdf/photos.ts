@@ -11,3 +11,28 @@ export function renderPhotos({ images, t }: ReportDocument): Html | null {
   );
   return renderSection(t('pdf.photos'), html`<div class="photos">${photos}</div>`);
 }
+
+export const PHOTOS_STYLE = html`<style>
+  .photos {
+    display: flex;
+    padding-top: 1pt;
+  }
+  .photo {
+    flex: none;
+    height: var(--photo-height);
+    max-width: 32%;
+    margin-right: 2%;
+    border-radius: 3pt;
+    object-fit: contain;
+  }
+  .photo:last-child {
+    margin-right: 0;
+  }
+  .missing {
+    display: flex;
+    width: 32%;
+    align-items: center;
+    justify-content: center;
+    border: 0.75pt dashed;
+  }
+</style>`;

@@ -14,3 +14,32 @@ export function renderSignature({ report, weighing, t }: ReportDocument): Html {
     </div>
   </footer>`;
 }
+
+export const SIGNATURE_STYLE = html`<style>
+  footer {
+    padding-top: 8pt;
+    break-before: avoid;
+    break-inside: avoid;
+  }
+  .signature-values,
+  .signature-labels {
+    display: flex;
+    justify-content: space-between;
+  }
+  .signature-values {
+    min-height: 22pt;
+    align-items: flex-end;
+  }
+  .signature-values div,
+  .signature-labels div {
+    width: 23.5%;
+    padding: 2pt 0;
+  }
+  .signature-labels div {
+    border-top: 0.75pt solid var(--ink);
+  }
+  .reference {
+    margin-top: 2pt;
+    font-size: 6.5pt;
+  }
+</style>`;

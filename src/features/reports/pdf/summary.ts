@@ -1,11 +1,8 @@
 import type { Figure } from '@/domain/format-quantity';
 import { resolveText } from '@/domain/language';
-import {
-  describeFluidMismatches,
-  describeLimitStatus,
-  describeMargin,
-} from '@/i18n/describe-balance';
+import { describeLimitStatus, describeMargin } from '@/i18n/describe-balance';
 
+import { listResultWarnings, needsLoadingCheck } from '../result-warnings';
 import { renderNote } from './blocks';
 import { html, type Html } from './html';
 import type { ReportDocument } from './report-document';
@@ -25,7 +22,7 @@ export function renderSummary(document: ReportDocument): Html {
         <div>${model.margin && describeMargin(model.margin, t)}</div>
       </div>
     </div>
-    ${listWarnings(document).map((warning) => html`<p class="notice warning">${warning}</p>`)}
+    ${listResultWarnings(document, t).map((warning) => html`<p class="notice warning">${warning}</p>`)}
     ${renderLimitNote(document)}`;
 }
 
@@ -36,18 +33,60 @@ function renderFigure(label: string, { value, unit }: Figure): Html {
   </div>`;
 }
 
-/** The reasons why the headline is not an empty weight. */
-function listWarnings({ weighing, model, t }: ReportDocument): string[] {
-  const isFuelStateNeeded = weighing.fuelState === null && model.kind === 'correctedWeight';
-  return [
-    ...(isFuelStateNeeded ? [t('balance.mismatch.fuelUnset')] : []),
-    ...describeFluidMismatches(model.fluidMismatches, weighing, t),
-  ];
-}
-
-function renderLimitNote({ weighing, model, format, t }: ReportDocument): Html | null {
+function renderLimitNote(document: ReportDocument): Html | null {
+  const { weighing, format, t } = document;
   const note = renderNote(resolveText(weighing.templateSnapshot.limitNote, format.language));
-  const isFlightRange = model.limitBasis === 'flight' && model.limitStatus !== 'unknown';
+  const isFlightRange = needsLoadingCheck(document);
   if (note === null && !isFlightRange) return null;
   return html`<p class="notice">${isFlightRange && t('balance.loadingCheck')} ${note}</p>`;
 }
+
+export const SUMMARY_STYLE = html`<style>
+  .summary {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    padding: 7pt 12pt;
+    border: 1pt solid;
+    border-radius: 6pt;
+    break-inside: avoid;
+  }
+  .figure {
+    flex: none;
+    margin-right: 10pt;
+  }
+  .figure strong {
+    font-size: 17pt;
+    line-height: 1.15;
+  }
+  .limit {
+    font-size: 7.5pt;
+    text-align: right;
+  }
+  .badge {
+    display: inline-block;
+    margin-bottom: 2pt;
+    padding: 3pt 7pt;
+    border: 1pt solid;
+    border-radius: 4pt;
+    font-size: 8.5pt;
+    font-weight: 700;
+    text-align: center;
+  }
+  .badge.within {
+    color: var(--success);
+  }
+  .badge.forward,
+  .badge.aft {
+    border-width: 2.25pt;
+    color: var(--danger);
+  }
+  .badge.unknown {
+    border-style: dashed;
+    color: var(--muted);
+  }
+  .notice {
+    margin-top: 4pt;
+    font-size: 8pt;
+  }
+</style>`;
