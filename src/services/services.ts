@@ -50,7 +50,7 @@ export interface Services {
   createId(): string;
   /** Resolves with the URI of a cache file. A render can hang, and concurrent renders do. */
   renderPdf(document: { html: string; paperSize: PaperSize }): Promise<string>;
-  /** Resolves when the user prints or cancels. */
+  /** Resolves on print or cancel; on Android at once, so the file must outlive the call. */
   printPdf(uri: string): Promise<void>;
   /** Resolves when the user sends or cancels. The attachment takes the file's name on disk. */
   shareFile(
