@@ -26,6 +26,7 @@ export class FakeFileStorage implements FileStorage {
   private availableBytes: number | null = DEFAULT_AVAILABLE_BYTES;
   private failingWriteNumber: number | null = null;
   private containerNumber = 1;
+  private hasWritten = false;
 
   constructor(private readonly options: FakeFileStorageOptions) {
     for (const [path, bytes] of options.initialFiles ?? []) this.chunksByPath.set(path, [bytes]);
@@ -44,6 +45,11 @@ export class FakeFileStorage implements FileStorage {
   /** Invalidates every absolute URI, as an iOS update does. */
   moveDocumentDirectory(): void {
     this.containerNumber += 1;
+  }
+
+  /** Ends the app's process: the files stay. */
+  relaunch(): void {
+    this.hasWritten = false;
   }
 
   /** Creates or replaces a file for a test's set-up, with no fault injection. */
@@ -74,12 +80,20 @@ export class FakeFileStorage implements FileStorage {
     return this.chunksByPath.get(path)?.reduce((size, chunk) => size + chunk.length, 0) ?? null;
   }
 
+  /** The paths of all files under `directory`, recursively. */
   listFiles(directory: string): string[] {
     const prefix = directory === '' ? '' : directory.replace(/\/?$/, '/');
     return [...this.chunksByPath.keys()].filter((path) => path.startsWith(prefix));
   }
 
+  async listDirectory(directory: string): Promise<string[]> {
+    const depth = directory.split('/').length + 1;
+    const paths = this.listFiles(directory).map((path) => path.split('/', depth).join('/'));
+    return [...new Set(paths)];
+  }
+
   async importFile(sourceUri: string, path: string): Promise<void> {
+    this.hasWritten = true;
     const bytes = await this.options.takeCacheFile(sourceUri);
     const writer = this.openWriter(path);
     try {
@@ -90,6 +104,7 @@ export class FakeFileStorage implements FileStorage {
   }
 
   async moveFile(sourcePath: string, path: string): Promise<void> {
+    this.hasWritten = true;
     const bytes = this.readFile(sourcePath);
     this.assertAbsent(path);
     if (this.countWrite()) throw new Error(`Unable to move "${sourcePath}" to "${path}"`);
@@ -124,6 +139,7 @@ export class FakeFileStorage implements FileStorage {
   }
 
   openWriter(path: string): FileWriter {
+    this.hasWritten = true;
     this.assertAbsent(path);
     const chunks: Uint8Array[] = [];
     this.chunksByPath.set(path, chunks);
@@ -143,6 +159,10 @@ export class FakeFileStorage implements FileStorage {
         if (this.chunksByPath.has(path)) this.options.onChange?.(path, this.readFile(path));
       },
     };
+  }
+
+  hasWrittenSinceLaunch(): boolean {
+    return this.hasWritten;
   }
 
   getAvailableBytes(): number | null {

@@ -43,6 +43,7 @@ export async function startApp(
 ): Promise<{ getPathname(): string }> {
   await cleanupAsync();
   resetStores();
+  services.files.relaunch();
   const app = renderRouter('src/app', {
     initialUrl: url,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,

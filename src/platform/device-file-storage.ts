@@ -1,24 +1,27 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileStorage } from '@/services/file-storage';
+
+let hasWritten = false;
 
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
 
 async function moveToPath(source: File, path: string): Promise<void> {
+  hasWritten = true;
   const destination = getFile(path);
   destination.parentDirectory.create({ intermediates: true, idempotent: true });
   await source.move(destination);
 }
 
-function listFiles(directoryPath: string): string[] {
+/** `Directory.list` is synchronous and creates a native object per entry, which blocks the UI. */
+async function listDirectory(directoryPath: string): Promise<string[]> {
   const directory = new Directory(Paths.document, directoryPath);
   if (!directory.exists) return [];
-  return directory.list().flatMap((entry) => {
-    const path = `${directoryPath}/${entry.name}`;
-    return entry instanceof Directory ? listFiles(path) : [path];
-  });
+  const names = await readDirectoryAsync(directory.uri);
+  return names.map((name) => `${directoryPath}/${name}`);
 }
 
 export const deviceFileStorage: FileStorage = {
@@ -29,7 +32,7 @@ export const deviceFileStorage: FileStorage = {
     return file.exists ? file.size : null;
   },
 
-  listFiles,
+  listDirectory,
 
   importFile: async (sourceUri, path) => moveToPath(new File(sourceUri), path),
 
@@ -57,10 +60,13 @@ export const deviceFileStorage: FileStorage = {
   },
 
   openWriter: (path) => {
+    hasWritten = true;
     const file = getFile(path);
     file.create({ intermediates: true });
     return file.open(FileMode.WriteOnly);
   },
+
+  hasWrittenSinceLaunch: () => hasWritten,
 
   getAvailableBytes: () => Paths.availableDiskSpace,
 };

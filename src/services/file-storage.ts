@@ -20,8 +20,8 @@ export interface FileStorage {
   getUri(path: string): string;
   /** Null when the file does not exist. */
   getFileSize(path: string): number | null;
-  /** The paths of all files under `directory`, recursively; empty when it does not exist. */
-  listFiles(directory: string): string[];
+  /** The paths of the files and directories directly in `directory`; empty when it is missing. */
+  listDirectory(directory: string): Promise<string[]>;
   /** Moves a cache file from the camera, the picker or the PDF renderer into storage. */
   importFile(sourceUri: string, path: string): Promise<void>;
   moveFile(sourcePath: string, path: string): Promise<void>;
@@ -30,6 +30,8 @@ export interface FileStorage {
   readBase64(path: string): Promise<string>;
   openReader(path: string): FileReader;
   openWriter(path: string): FileWriter;
+  /** True from the moment that this process starts to import, move or write a file. */
+  hasWrittenSinceLaunch(): boolean;
   /** Null when the platform does not report it. */
   getAvailableBytes(): number | null;
 }

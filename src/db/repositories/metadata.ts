@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { runTransaction, type Database } from '../database';
 import { metadata } from '../schema';
 
-type MetadataKey = 'catalogueVersion';
+type MetadataKey = 'catalogueVersion' | 'lastBackupAt';
 
 export function getMetadata(database: Database, key: MetadataKey): number | null {
   return database.select().from(metadata).where(eq(metadata.key, key)).get()?.value ?? null;

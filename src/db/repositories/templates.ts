@@ -1,6 +1,6 @@
 import { and, count, eq } from 'drizzle-orm';
 
-import type { Template, TemplateSnapshot, TemplateSummary } from '@/domain/template';
+import type { Template, TemplateSnapshot, TemplateSummary, WeighingPoint } from '@/domain/template';
 
 import { runTransaction, type Database } from '../database';
 import { brands, templates, weighingPoints, weighings } from '../schema';
@@ -15,6 +15,20 @@ export function listTemplateSummaries(database: Database): TemplateSummary[] {
     .innerJoin(weighingPoints, eq(weighingPoints.templateId, id))
     .groupBy(id)
     .all();
+}
+
+/** Includes hidden templates. */
+export function listTemplates(database: Database): Template[] {
+  const pointsByTemplateId = new Map<string, WeighingPoint[]>();
+  const pointRows = database.select().from(weighingPoints).orderBy(weighingPoints.order).all();
+  for (const { templateId, order: _order, ...point } of pointRows) {
+    pointsByTemplateId.set(templateId, [...(pointsByTemplateId.get(templateId) ?? []), point]);
+  }
+  return database
+    .select()
+    .from(templates)
+    .all()
+    .map((row) => ({ ...row, points: pointsByTemplateId.get(row.id) ?? [] }));
 }
 
 export function findTemplate(database: Database, templateId: string): TemplateSnapshot | null {

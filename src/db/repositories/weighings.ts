@@ -37,29 +37,32 @@ export function listUnfinishedWeighings(database: Database): Weighing[] {
     .flatMap(({ id }) => findWeighing(database, id) ?? []);
 }
 
-export function insertWeighing(database: Database, weighing: Weighing): void {
-  runTransaction(database, (transaction) => {
-    const weighingId = weighing.id;
-    const registrationKey = createRegistrationKey(weighing.registration);
-    transaction
-      .insert(weighings)
-      .values({ ...weighing, registrationKey })
-      .run();
+interface WeighingRows {
+  weighingRow: typeof weighings.$inferSelect;
+  readingRows: (typeof readings.$inferSelect)[];
+  correctionRows: (typeof corrections.$inferSelect)[];
+  photoRows: (typeof photos.$inferSelect)[];
+}
 
-    const readingRows = weighing.readings.map((reading, order) => {
+export function createWeighingRows(weighing: Weighing): WeighingRows {
+  const weighingId = weighing.id;
+  return {
+    weighingRow: { ...weighing, registrationKey: createRegistrationKey(weighing.registration) },
+    readingRows: weighing.readings.map((reading, order) => {
       const net = reading.gross === null ? null : calculateNetWeight(reading.gross, reading.tare);
       return { ...reading, weighingId, order, net };
-    });
+    }),
+    correctionRows: weighing.corrections.map((row, order) => ({ ...row, weighingId, order })),
+    photoRows: weighing.photos.map((row, order) => ({ ...row, weighingId, order })),
+  };
+}
+
+export function insertWeighing(database: Database, weighing: Weighing): void {
+  const { weighingRow, readingRows, correctionRows, photoRows } = createWeighingRows(weighing);
+  runTransaction(database, (transaction) => {
+    transaction.insert(weighings).values(weighingRow).run();
     transaction.insert(readings).values(readingRows).run();
-
-    const correctionRows = weighing.corrections.map((row, order) => ({
-      ...row,
-      weighingId,
-      order,
-    }));
     if (correctionRows.length > 0) transaction.insert(corrections).values(correctionRows).run();
-
-    const photoRows = weighing.photos.map((row, order) => ({ ...row, weighingId, order }));
     if (photoRows.length > 0) transaction.insert(photos).values(photoRows).run();
   });
 }
