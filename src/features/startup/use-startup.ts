@@ -5,9 +5,10 @@ import { useEffect, useState } from 'react';
 
 import type { Database } from '@/db/database';
 import { prepareDatabase } from '@/db/prepare-database';
+import { removeOrphanedFiles } from '@/features/backup/remove-orphaned-files';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/services-context';
-import { loadSettings } from '@/store/settings';
+import { loadSettings, useSettings } from '@/store/settings';
 import { fontSources } from '@/theme';
 
 type StartupState =
@@ -39,6 +40,16 @@ export function useStartup(): { state: StartupState; retryStartup: () => Promise
   useEffect(() => {
     if (state.status !== 'loading') void SplashScreen.hideAsync();
   }, [state.status]);
+
+  useEffect(() => {
+    if (state.status !== 'ready') return;
+    const context = { database: state.database, files: services.files };
+    // The timer lets Home draw first. After a failure the files stay until the next launch.
+    const timer = setTimeout(() => {
+      removeOrphanedFiles(context, useSettings.getState()).catch(console.warn);
+    }, 0);
+    return () => clearTimeout(timer);
+  }, [state, services]);
 
   return { state, retryStartup: () => startApp(services).then(setState) };
 }
