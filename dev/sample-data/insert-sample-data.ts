@@ -59,7 +59,7 @@ export function insertSampleData(database: Database, options: SampleDataOptions)
         id: random.createId(),
         number: formatReportNumber(year, sequence),
         scales,
-        previous: latestReports.get(aircraft.registration) ?? null,
+        previousReport: latestReports.get(aircraft.registration) ?? null,
       });
       lastSequences.set(year, sequence);
       latestReports.set(aircraft.registration, savedReport);

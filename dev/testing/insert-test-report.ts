@@ -39,7 +39,7 @@ export function insertTestReport(database: Database, options: TestReportOptions 
     ...overrides
   } = options;
   const weighing = buildCapturedWeighing(template, grossWeights, overrides);
-  const context = { id: randomUUID(), number, scales: [], previous: supersedes };
+  const context = { id: randomUUID(), number, scales: [], previousReport: supersedes };
   const savedReport = createSampleReport(weighing, context);
   savedReport.report.createdAt = savedAt ?? savedReport.report.createdAt;
   insertTestTemplate(database, template);
