@@ -1,1 +1,17 @@
-export const home = {};
+export const home = {
+  newWeighing: 'New weighing',
+  recentReports: 'Recent reports',
+  seeAll: 'See all',
+  empty: {
+    title: 'No reports yet – start a new weighing',
+    message: 'Choose the aircraft, read the scales and issue the report. No internet is needed.',
+  },
+  unfinished: {
+    label: 'Weighing in progress',
+    noRegistration: 'No registration yet',
+    started: 'started %{time}',
+    resume: 'Resume',
+    resumeLabel: 'Resume %{name}',
+    discardLabel: 'Discard %{name}',
+  },
+};

@@ -1,3 +1,49 @@
 import type { Messages } from '../en';
 
-export const history: Messages['history'] = {};
+export const history: Messages['history'] = {
+  reportCount: { one: '%{formattedCount} rapport', other: '%{formattedCount} rapports' },
+  reportNumber: 'N° %{number}',
+  superseded: 'Remplacé',
+  sharedNumber: 'Numéro en double',
+  empty: {
+    title: 'Aucun rapport enregistré',
+    message: 'Chaque rapport que vous enregistrez est conservé ici.',
+  },
+  noMatches: {
+    title: 'Aucun rapport correspondant',
+    message: 'Vérifiez l’immatriculation, ou élargissez les filtres de modèle et de date.',
+    clear: 'Effacer les filtres',
+  },
+  registration: 'Immatriculation',
+  template: { title: 'Modèle', all: 'Tous les modèles', hidden: 'Modèle masqué' },
+  dates: {
+    title: 'Date de la pesée',
+    all: 'Toute date',
+    last30Days: '30 derniers jours',
+    thisYear: 'Cette année',
+    lastYear: 'L’année dernière',
+    custom: 'Choisir les dates…',
+    from: 'Du',
+    to: 'Au',
+    since: 'Depuis le %{date}',
+    until: 'Jusqu’au %{date}',
+  },
+  csv: {
+    export: 'Exporter en CSV',
+    progress: 'Préparation du fichier CSV',
+    fileName: 'Historique-des-pesees',
+    report: 'Rapport',
+    date: 'Date',
+    time: 'Heure',
+    aircraft: 'Aéronef',
+    serial: 'Numéro de série',
+    operator: 'Exploitant',
+    location: 'Lieu',
+    resultKind: 'Type de masse',
+    limitStatus: 'Centrage',
+    signer: 'Signataire',
+    remarks: 'Remarques',
+    yes: 'Oui',
+    no: 'Non',
+  },
+};

@@ -1,3 +1,20 @@
 import type { Messages } from '../en';
 
-export const home: Messages['home'] = {};
+export const home: Messages['home'] = {
+  newWeighing: 'Nouvelle pesée',
+  recentReports: 'Rapports récents',
+  seeAll: 'Tout voir',
+  empty: {
+    title: 'Aucun rapport – commencez une nouvelle pesée',
+    message:
+      'Choisissez l’aéronef, relevez les balances et émettez le rapport, sans connexion Internet.',
+  },
+  unfinished: {
+    label: 'Pesée en cours',
+    noRegistration: 'Sans immatriculation',
+    started: 'début %{time}',
+    resume: 'Reprendre',
+    resumeLabel: 'Reprendre %{name}',
+    discardLabel: 'Abandonner %{name}',
+  },
+};

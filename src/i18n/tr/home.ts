@@ -1,3 +1,19 @@
 import type { Messages } from '../en';
 
-export const home: Messages['home'] = {};
+export const home: Messages['home'] = {
+  newWeighing: 'Yeni tartım',
+  recentReports: 'Son raporlar',
+  seeAll: 'Tümünü gör',
+  empty: {
+    title: 'Henüz rapor yok – yeni bir tartım başlatın',
+    message: 'Hava aracını seçin, terazileri okuyun ve raporu düzenleyin. İnternet gerekmez.',
+  },
+  unfinished: {
+    label: 'Devam eden tartım',
+    noRegistration: 'Tescil girilmedi',
+    started: 'başlangıç %{time}',
+    resume: 'Devam et',
+    resumeLabel: 'Devam et: %{name}',
+    discardLabel: 'Vazgeç: %{name}',
+  },
+};
