@@ -44,6 +44,8 @@ export interface PickerOption<Value extends string = string> {
   icon?: keyof typeof Ionicons.glyphMap;
   /** Adjacent options of one group are listed under its name, which search also matches. */
   group?: string;
+  /** Listed whatever the search is, for an action such as adding an option. */
+  isPinned?: boolean;
 }
 
 export interface PickerRequest<Value extends string = string> {

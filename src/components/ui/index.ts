@@ -18,6 +18,7 @@ export { QuantityField } from './quantity-field';
 export { Row } from './row';
 export { getGroupPosition, RowBlock, RowGroup, type GroupPosition } from './row-group';
 export { SearchField } from './search-field';
+export { SearchModal } from './search-modal';
 export { Section, SectionHeader } from './section';
 export { SegmentedControl } from './segmented-control';
 export { SelectField } from './select-field';

@@ -5,17 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/i18n/use-translation';
 import type { CloseDialog, PickerRequest } from '@/store/dialog';
-import { spacing, useTheme } from '@/theme';
+import { spacing } from '@/theme';
 
 import { EmptyState } from './empty-state';
 import { Icon } from './icon';
-import { IconButton } from './icon-button';
-import { ModalLayer } from './modal-layer';
 import { buildPickerItems, type PickerItem } from './picker-items';
 import { Row } from './row';
 import { RowGroup } from './row-group';
-import { ScreenHeader } from './screen-header';
-import { SearchField } from './search-field';
+import { SearchModal } from './search-modal';
 import { SectionHeader } from './section';
 
 interface OptionPickerProps {
@@ -25,7 +22,6 @@ interface OptionPickerProps {
 
 export function OptionPicker({ request, close }: OptionPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
 
@@ -55,22 +51,13 @@ export function OptionPicker({ request, close }: OptionPickerProps): ReactElemen
   }
 
   return (
-    <ModalLayer backgroundColor={colors.background} onClose={() => close(null)}>
-      <View style={{ paddingTop: insets.top }}>
-        <ScreenHeader
-          title={request.title}
-          leading={
-            <IconButton icon="close" label={t('common.close')} onPress={() => close(null)} />
-          }
-        />
-        <View style={styles.search}>
-          <SearchField
-            placeholder={request.searchPlaceholder ?? t('ui.search')}
-            value={query}
-            onChange={setQuery}
-          />
-        </View>
-      </View>
+    <SearchModal
+      title={request.title}
+      searchPlaceholder={request.searchPlaceholder ?? t('ui.search')}
+      query={query}
+      onQueryChange={setQuery}
+      onClose={() => close(null)}
+    >
       <FlashList
         data={buildPickerItems(request.options, query)}
         renderItem={renderItem}
@@ -91,11 +78,10 @@ export function OptionPicker({ request, close }: OptionPickerProps): ReactElemen
           />
         }
       />
-    </ModalLayer>
+    </SearchModal>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   groupHeader: { paddingTop: spacing.md },
 });

@@ -12,7 +12,7 @@ function filterOptions(options: readonly PickerOption[], query: string): PickerO
   const words = createSearchKey(query).split(' ');
   return options.filter((option) => {
     const searchKey = createSearchKey(`${option.group ?? ''} ${option.label}`);
-    return words.every((word) => searchKey.includes(word));
+    return option.isPinned || words.every((word) => searchKey.includes(word));
   });
 }
 

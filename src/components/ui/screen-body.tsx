@@ -14,6 +14,8 @@ export interface ScreenBodyProps {
    */
   isScrollable?: boolean;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  /** The indices of children that stay at the top once they are scrolled to. */
+  stickyHeaderIndices?: number[];
   children?: ReactNode;
 }
 
@@ -30,6 +32,7 @@ const FIELD_CLEARANCE = 64;
 export function ScreenBody({
   isScrollable = true,
   scrollRef,
+  stickyHeaderIndices,
   children,
   paddingTop,
   paddingBottom,
@@ -39,6 +42,7 @@ export function ScreenBody({
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
+      stickyHeaderIndices={stickyHeaderIndices}
       bottomOffset={footerHeight + FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       style={styles.body}
