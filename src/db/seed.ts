@@ -6,7 +6,7 @@ import { runTransaction, type Database } from './database';
 import bundledCatalogue from './predefined-templates.json';
 import { saveBrand } from './repositories/brands';
 import { getMetadata, setMetadata } from './repositories/metadata';
-import { listTemplateSummaries, saveTemplate } from './repositories/templates';
+import { findTemplate, saveTemplate } from './repositories/templates';
 
 const catalogueSchema = z.object({
   brands: z.array(brandSchema.pick({ id: true, name: true })),
@@ -30,19 +30,17 @@ export function seedCatalogue(
 
   const { brands, templates } = catalogueSchema.parse(catalogue);
   runTransaction(database, (transaction) => {
-    const hiddenIds = listTemplateSummaries(transaction)
-      .filter(({ isHidden }) => isHidden)
-      .map(({ id }) => id);
     for (const brand of brands) {
       saveBrand(transaction, { ...brand, isPredefined: true, updatedAt: CATALOGUE_TIMESTAMP });
     }
     for (const template of templates) {
+      const storedTemplate = findTemplate(transaction, template.id);
       saveTemplate(transaction, {
         ...template,
         isPredefined: true,
-        isHidden: hiddenIds.includes(template.id),
+        isHidden: storedTemplate?.isHidden ?? false,
         createdAt: CATALOGUE_TIMESTAMP,
-        updatedAt: CATALOGUE_TIMESTAMP,
+        updatedAt: storedTemplate?.updatedAt ?? CATALOGUE_TIMESTAMP,
       });
     }
     setMetadata(transaction, 'catalogueVersion', catalogue.version);
