@@ -1,0 +1,132 @@
+import {
+  createAxis,
+  estimateTextWidth,
+  groupPointsByArm,
+  placeLabels,
+  type LabelBox,
+  type LabelPlacement,
+} from '@/domain/balance-diagram';
+import { formatQuantity, type FigureFormat } from '@/domain/format-quantity';
+import type { PointPosition, Template } from '@/domain/template';
+import type { Translate } from '@/i18n/translate';
+
+export const DIAGRAM_FONT_SIZE = 12;
+const AXIS_PADDING = 12;
+const MAX_NAME_LENGTH = 22;
+
+/** While the user types, any figure can be null (blank) or NaN (unparseable). */
+export interface DiagramFigures extends Pick<
+  Template,
+  'lemac' | 'macLength' | 'fwdLimit' | 'aftLimit'
+> {
+  points: readonly { label: string; position: PointPosition; arm: number | null }[];
+}
+
+interface Label extends LabelBox {
+  lines: string[];
+  tone: 'primary' | 'secondary' | 'accent' | 'success';
+}
+
+export type DiagramLabel = Label & LabelPlacement;
+
+export interface DiagramSpan {
+  left: number;
+  width: number;
+}
+
+export interface DiagramLayout {
+  isEmpty: boolean;
+  datumX: number;
+  /** `hasLabel` is false when the chord is too short for its name, which then goes above it. */
+  chord: (DiagramSpan & { hasLabel: boolean }) | null;
+  limitRange: DiagramSpan | null;
+  limitXs: number[];
+  upperLabels: DiagramLabel[];
+  /** One per distinct arm, forward to aft. */
+  pointLabels: DiagramLabel[];
+}
+
+function isDrawable(value: number | null): value is number {
+  return Number.isFinite(value);
+}
+
+function createLabel(x: number, lines: string[], tone: Label['tone']): Label {
+  const width = Math.max(...lines.map((line) => estimateTextWidth(line, DIAGRAM_FONT_SIZE)));
+  return { x, width, lines, tone };
+}
+
+function formatPointNames(points: DiagramFigures['points'], t: Translate): string {
+  const names = points.map(({ label, position }) =>
+    position === 'other' && label !== '' ? label : t(`templates.position.${position}`),
+  );
+  const text = [...new Set(names)].join(', ');
+  return text.length > MAX_NAME_LENGTH ? `${text.slice(0, MAX_NAME_LENGTH - 1)}…` : text;
+}
+
+export function buildDiagramLayout(
+  figures: DiagramFigures,
+  width: number,
+  format: FigureFormat,
+  t: Translate,
+): DiagramLayout {
+  const { lemac, macLength, fwdLimit, aftLimit } = figures;
+  const points = figures.points.flatMap(({ arm, ...point }) =>
+    isDrawable(arm) ? [{ ...point, arm }] : [],
+  );
+  const hasChord = isDrawable(lemac) && isDrawable(macLength) && macLength > 0;
+  const limits = [fwdLimit, aftLimit].filter(isDrawable);
+  const arms = [
+    ...points.map(({ arm }) => arm),
+    ...limits,
+    ...(hasChord ? [lemac, lemac + macLength] : []),
+  ];
+  const getX = createAxis([0, ...arms], width, AXIS_PADDING);
+  const formatArm = (arm: number): string => formatQuantity(arm, 'length', format).value;
+  const getSpan = (from: number, to: number): DiagramSpan => ({
+    left: getX(from),
+    width: getX(to) - getX(from),
+  });
+
+  const upperLabels = [createLabel(getX(0), [t('balance.datum')], 'secondary')];
+  const hasRange = isDrawable(fwdLimit) && isDrawable(aftLimit) && fwdLimit < aftLimit;
+  if (hasRange) {
+    const text = t('templates.diagram.range', {
+      from: formatArm(fwdLimit),
+      to: formatArm(aftLimit),
+    });
+    upperLabels.push(createLabel(getX((fwdLimit + aftLimit) / 2), [text], 'success'));
+  } else {
+    for (const [limit, key] of [
+      [fwdLimit, 'balance.forwardLimit'],
+      [aftLimit, 'balance.aftLimit'],
+    ] as const) {
+      if (!isDrawable(limit)) continue;
+      upperLabels.push(createLabel(getX(limit), [t(key, { value: formatArm(limit) })], 'success'));
+    }
+  }
+
+  let chord: DiagramLayout['chord'] = null;
+  if (hasChord) {
+    const span = getSpan(lemac, lemac + macLength);
+    const label = createLabel(span.left + span.width / 2, [t('templates.diagram.chord')], 'accent');
+    chord = { ...span, hasLabel: span.width >= 2 * label.width };
+    if (!chord.hasLabel) upperLabels.push(label);
+  }
+
+  const pointLabels = groupPointsByArm(points).map((group) =>
+    createLabel(
+      getX(group.arm),
+      [formatArm(group.arm), formatPointNames(group.points, t)],
+      'primary',
+    ),
+  );
+  return {
+    isEmpty: arms.length === 0,
+    datumX: getX(0),
+    chord,
+    limitRange: hasRange ? getSpan(fwdLimit, aftLimit) : null,
+    limitXs: limits.map(getX),
+    upperLabels: placeLabels(upperLabels, width),
+    pointLabels: placeLabels(pointLabels, width),
+  };
+}

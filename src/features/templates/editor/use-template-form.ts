@@ -1,0 +1,46 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import { useForm, useFormState, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
+
+import type { FigureFormat } from '@/domain/format-quantity';
+import {
+  createTemplateFormSchema,
+  type TemplateFormValues,
+  type ValidTemplateForm,
+} from '@/domain/template-validation';
+import { useFigureFormat } from '@/store/use-figure-format';
+
+import { useTemplateSummaries } from '../use-templates';
+
+export type TemplateForm = UseFormReturn<TemplateFormValues, unknown, ValidTemplateForm>;
+export type TemplateControl = Control<TemplateFormValues, unknown, ValidTemplateForm>;
+
+interface TemplateFormState {
+  form: TemplateForm;
+  values: TemplateFormValues;
+  /** Figures stay in the units that the form opened with, so a unit switch cannot drift. */
+  format: FigureFormat;
+}
+
+export function useTemplateForm(
+  templateId: string,
+  defaultValues: TemplateFormValues,
+): TemplateFormState {
+  const templates = useTemplateSummaries();
+  const [storedUnitSystem] = useState(defaultValues.unitSystem);
+  const form = useForm({
+    defaultValues,
+    resolver: zodResolver(createTemplateFormSchema(templates, templateId)),
+    shouldFocusError: false,
+  });
+  const { control, trigger } = form;
+  const values = useWatch({ control }) as TemplateFormValues;
+  const { isSubmitted } = useFormState({ control });
+
+  // react-hook-form revalidates only the changed field, and some rules span two.
+  useEffect(() => {
+    if (isSubmitted) void trigger();
+  }, [values, isSubmitted, trigger]);
+
+  return { form, values, format: useFigureFormat(storedUnitSystem, values.unitSystem) };
+}
