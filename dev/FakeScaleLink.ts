@@ -1,9 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { formatScaleAddress } from '@/domain/scale';
+import { formatScaleAddress, type ScaleAddress } from '@/domain/scale';
 import type {
   DiscoveryEvent,
-  ScaleAddress,
   ScaleEvent,
   ScaleLink,
   Unsubscribe,
@@ -65,6 +64,10 @@ export class FakeScaleLink implements ScaleLink {
       const scale = this.findReachableScale(scaleId);
       if (scale) listener(createEvent(scale, sampleIndex++));
     };
+    const address = this.addresses.get(scaleId);
+    if (address && this.findScaleAt(address)?.isRunning) {
+      listener({ type: 'connection', state: 'connected' });
+    }
     emitSample();
     const timer = setInterval(emitSample, SAMPLE_INTERVAL_MS);
     return () => clearInterval(timer);

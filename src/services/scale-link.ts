@@ -1,14 +1,7 @@
-import type { ScaleProtocolId } from '@/domain/scale';
+import type { ScaleAddress } from '@/domain/scale';
 import type { ScaleUnit } from '@/domain/units';
 
 export type Unsubscribe = () => void;
-
-export interface ScaleAddress {
-  host: string;
-  port: number;
-  /** Null when unknown; the link then only listens. */
-  protocol: ScaleProtocolId | null;
-}
 
 export interface FoundScale extends ScaleAddress {
   id: string;

@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+
 import type { Scale } from '@/domain/scale';
 
 import { runTransaction, type Database } from '../database';
@@ -14,5 +16,11 @@ export function saveScale(database: Database, scale: Scale): void {
       .values(scale)
       .onConflictDoUpdate({ target: scales.id, set: scale })
       .run(),
+  );
+}
+
+export function deleteScale(database: Database, scaleId: string): void {
+  runTransaction(database, (transaction) =>
+    transaction.delete(scales).where(eq(scales.id, scaleId)).run(),
   );
 }

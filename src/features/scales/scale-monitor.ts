@@ -14,7 +14,7 @@ interface MonitoredScale {
 }
 
 /** Shares one subscription per scale between the screens that show it. */
-class ScaleMonitor {
+export class ScaleMonitor {
   private readonly scales = new Map<string, MonitoredScale>();
 
   constructor(private readonly link: ScaleLink) {}
@@ -26,11 +26,8 @@ class ScaleMonitor {
     scale.referenceCount += 1;
     return () => {
       scale.referenceCount -= 1;
-      if (scale.referenceCount > 0) return;
-      scale.releaseTimer = setTimeout(() => {
-        scale.stop();
-        this.scales.delete(scaleId);
-      }, RELEASE_DELAY_MS);
+      if (scale.referenceCount > 0 || this.scales.get(scaleId) !== scale) return;
+      scale.releaseTimer = setTimeout(() => this.stopScale(scaleId), RELEASE_DELAY_MS);
     };
   }
 
@@ -46,6 +43,17 @@ class ScaleMonitor {
     return result;
   }
 
+  stopAllScales(): void {
+    for (const scaleId of this.scales.keys()) this.stopScale(scaleId);
+  }
+
+  private stopScale(scaleId: string): void {
+    const scale = this.scales.get(scaleId);
+    clearTimeout(scale?.releaseTimer);
+    scale?.stop();
+    this.scales.delete(scaleId);
+  }
+
   private startScale(scaleId: string): MonitoredScale {
     const tracker = new ScaleTracker(this.link, scaleId);
     // Timers stop in the background, so the weight is dropped on leaving, not by the loss timeout.
@@ -57,12 +65,4 @@ class ScaleMonitor {
     this.scales.set(scaleId, scale);
     return scale;
   }
-}
-
-const monitors = new WeakMap<ScaleLink, ScaleMonitor>();
-
-export function getScaleMonitor(link: ScaleLink): ScaleMonitor {
-  const monitor = monitors.get(link) ?? new ScaleMonitor(link);
-  monitors.set(link, monitor);
-  return monitor;
 }

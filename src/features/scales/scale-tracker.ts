@@ -4,11 +4,13 @@ import type { ScaleEvent, ScaleLink, ScaleSample, Unsubscribe } from '@/services
 import { useSettings } from '@/store/settings';
 
 import { CONNECTING_SCALE, setLiveScale } from './live-scales';
+import { updateScalePresence } from './scale-presence';
 
 /** Turns one scale's link events into its entry in the live store. */
 export class ScaleTracker {
   private liveScale: LiveScale = CONNECTING_SCALE;
   private window: TimedWeight[] = [];
+  private lastFrameTime: number | undefined;
   private lossTimer: ReturnType<typeof setTimeout> | undefined;
   private unsubscribe: Unsubscribe | undefined;
 
@@ -20,6 +22,7 @@ export class ScaleTracker {
   connect(): void {
     this.disconnect();
     this.publish(CONNECTING_SCALE);
+    updateScalePresence(this.scaleId, { hasConnected: false });
     this.restartLossTimer();
     this.unsubscribe = this.link.subscribe(this.scaleId, (event) => this.handleEvent(event));
   }
@@ -39,10 +42,12 @@ export class ScaleTracker {
 
   private handleEvent(event: ScaleEvent): void {
     if (event.type === 'connection') {
+      if (event.state === 'connected') updateScalePresence(this.scaleId, { hasConnected: true });
       // A first connection has until the loss timeout, however many attempts that takes.
-      if (this.liveScale.status !== 'connecting') this.publish({ status: 'lost' });
+      if (this.liveScale.status !== 'connecting') this.markLost();
       return;
     }
+    this.lastFrameTime = Date.now();
     this.restartLossTimer();
     if (event.type === 'sample') this.handleSample(event.sample);
     else this.publish({ status: event.type });
@@ -67,7 +72,13 @@ export class ScaleTracker {
 
   private restartLossTimer(): void {
     clearTimeout(this.lossTimer);
-    this.lossTimer = setTimeout(() => this.publish({ status: 'lost' }), LOSS_TIMEOUT_MS);
+    this.lossTimer = setTimeout(() => this.markLost(), LOSS_TIMEOUT_MS);
+  }
+
+  private markLost(): void {
+    this.publish({ status: 'lost' });
+    const lastSeen = this.lastFrameTime;
+    if (lastSeen !== undefined) updateScalePresence(this.scaleId, { lastSeen });
   }
 
   private publish(liveScale: LiveScale): void {

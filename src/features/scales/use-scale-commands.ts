@@ -1,7 +1,6 @@
 import type { ZeroResult } from '@/services/scale-link';
-import { useServices } from '@/services/services-context';
 
-import { getScaleMonitor } from './scale-monitor';
+import { useScaleMonitor } from './scale-monitor-context';
 
 interface ScaleCommands {
   /** Also restarts the scale's stability window. */
@@ -11,9 +10,9 @@ interface ScaleCommands {
 }
 
 export function useScaleCommands(): ScaleCommands {
-  const { scaleLink } = useServices();
+  const monitor = useScaleMonitor();
   return {
-    zeroScale: (scaleId) => getScaleMonitor(scaleLink).zeroScale(scaleId),
-    reconnectScale: (scaleId) => getScaleMonitor(scaleLink).reconnectScale(scaleId),
+    zeroScale: (scaleId) => monitor.zeroScale(scaleId),
+    reconnectScale: (scaleId) => monitor.reconnectScale(scaleId),
   };
 }

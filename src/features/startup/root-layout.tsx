@@ -10,6 +10,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { DialogHost, showErrorToast, ToastHost } from '@/components/ui';
 import { DatabaseContext } from '@/db/database-context';
 import { createQueryClient } from '@/db/query-client';
+import { ScaleMonitorProvider } from '@/features/scales/scale-monitor-context';
 import { useTheme } from '@/theme';
 
 import { StartupErrorScreen } from './startup-error-screen';
@@ -36,7 +37,9 @@ export function RootLayout(): ReactElement | null {
         <DatabaseContext value={state.database}>
           <QueryClientProvider client={queryClient}>
             <KeyboardProvider>
-              <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+              <ScaleMonitorProvider>
+                <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+              </ScaleMonitorProvider>
               <DialogHost />
               <ToastHost />
             </KeyboardProvider>

@@ -1,3 +1,138 @@
 import type { Messages } from '../en';
 
-export const scales: Messages['scales'] = {};
+export const scales: Messages['scales'] = {
+  title: 'Balances',
+  settingsHint: 'Noms, numéros de série et étalonnage',
+  addByAddress: 'Ajouter une balance par adresse',
+  listWithoutAddress: 'Inscrire une balance sans wifi',
+  readByEye: 'Lecture directe',
+  calibrationOverdue: 'Étalonnage échu',
+  status: {
+    found: 'Trouvée',
+    connecting: 'Connexion…',
+    live: 'Connectée',
+    lost: 'Perdue',
+    overload: 'Surcharge',
+    underload: 'Sous le zéro',
+  },
+  protocols: {
+    sma: {
+      name: 'SMA',
+      makers: 'Cardinal, Avery, Sartorius',
+    },
+    mtSics: {
+      name: 'MT-SICS',
+      makers: 'Mettler Toledo, Ohaus, Kern',
+    },
+    stGs: {
+      name: 'ST/GS continu',
+      makers: 'A&D, CAS, Dini Argeo, Excell, T-Scale',
+    },
+    unknown: {
+      name: 'Émission continue',
+    },
+  },
+  permission: {
+    title: 'L’accès au réseau local est désactivé',
+    message:
+      'Aplomb en a besoin pour trouver vos balances et lire leurs masses par wifi. Autorisez-le dans les réglages du téléphone. D’ici là, les masses se saisissent à la main.',
+  },
+  connection: {
+    points: 'Points de pesée',
+    assignedCount: 'Attribués : %{assigned} sur %{total}',
+    noScale: 'Pas encore de balance',
+    noScaleNamed: 'Balance non précisée',
+    assign: 'Attribuer',
+    assignPoint: 'Attribuer : %{point}',
+    typed: 'Saisie',
+    wifiScales: 'Balances sur ce wifi',
+    otherScales: 'Autres balances',
+    searching: 'Recherche…',
+    lastSeen: 'Vue %{time}',
+    needsProtocol: 'Touchez pour choisir son protocole',
+    choosePoint: 'Sous quel point se trouve cette balance ?',
+    nowAt: 'actuellement : %{point}',
+    source: 'Origine de la masse',
+    sources: {
+      scale: 'Balance wifi',
+      manual: 'Saisir',
+    },
+    sourceHints: {
+      scale: 'Un doute ? Appuyez sur le plateau et regardez quelle masse varie.',
+      manual:
+        'Précisez la balance que vous lisez : le rapport indiquera son numéro de série et sa date d’étalonnage.',
+    },
+    typeWithoutScale: 'Saisir sans préciser de balance',
+    empty:
+      'Aucune balance trouvée – rejoignez le wifi des balances ou saisissez les masses à la main',
+    emptyHint:
+      'Vérifiez que le wifi du téléphone est activé et que les balances sont allumées. Le réseau n’a pas besoin d’Internet.',
+    enterManually: 'Saisir les masses à la main',
+    manualEntry: 'Saisie manuelle',
+    manualEntryHint: 'Saisissez vous-même chaque masse',
+    manualFootnote: 'Touchez un point pour préciser la balance sur laquelle vous le lisez.',
+    startHint: '%{point} : attribuez une balance ou saisissez la masse',
+    start: 'Commencer la pesée',
+  },
+  add: {
+    title: 'Ajouter une balance',
+    introduction:
+      'L’adresse et le port figurent dans les réglages réseau de l’indicateur ou de sa passerelle wifi.',
+    host: 'Adresse IP ou nom d’hôte',
+    port: 'Port',
+    portHint: 'Souvent 10001, 8899 ou 23',
+    connect: 'Connecter',
+    errors: {
+      missingHost: 'Saisissez l’adresse de la balance.',
+      invalidHost: 'Saisissez quatre nombres de 0 à 255, comme 192.168.4.1, ou un nom d’hôte.',
+      missingPort: 'Saisissez le port de la balance.',
+      invalidPort: 'Le port est un nombre entier de 1 à 65535.',
+      conflictingPorts: 'L’adresse ci-dessus se termine par un autre port. N’en gardez qu’un.',
+      taken:
+        '« %{name} » a déjà cette adresse. Pour la remplacer, oubliez-la d’abord dans les réglages.',
+    },
+    liveWeight: 'Masse en direct',
+    noWeight: 'Aucune masse reçue',
+    probe: {
+      listening: 'En attente d’une masse…',
+      compare: 'Vérifiez que cette valeur correspond à celle de l’indicateur.',
+      unreachable:
+        'Rien ne répond à cette adresse. Vérifiez-la, ainsi que le wifi auquel le téléphone est connecté.',
+      silent:
+        'L’appareil est connecté mais n’envoie aucune masse de lui-même. Choisissez son protocole pour qu’Aplomb l’interroge.',
+      wrongProtocol:
+        'L’appareil n’envoie aucune masse dans ce protocole. Vérifiez les réglages de sortie de l’indicateur.',
+    },
+    protocol: 'Protocole',
+    protocolWarning:
+      'Consultez la notice de l’indicateur : les commandes d’un autre protocole peuvent le tarer ou le réinitialiser.',
+    keep: 'Garder cette balance',
+    keepHint: 'Une balance peut être gardée dès qu’elle répond',
+  },
+  list: {
+    heading: 'Vos balances',
+    footnote:
+      'Les rapports indiquent le numéro de série et l’échéance d’étalonnage de chaque balance.',
+    emptyTitle: 'Aucune balance',
+    emptyMessage:
+      'Une balance est mémorisée dès que vous l’attribuez dans une pesée. Vous pouvez aussi en ajouter une maintenant.',
+    noCalibration: 'Étalonnage non renseigné',
+    calibrationDue: 'Étalonnée jusqu’au %{date}',
+    calibrationExpired: 'Étalonnage échu le %{date}',
+  },
+  details: {
+    title: 'Balance',
+    newTitle: 'Nouvelle balance',
+    name: 'Nom',
+    serialNumber: 'Numéro de série',
+    calibrationDue: 'Échéance d’étalonnage',
+    calibrationHint: 'Dernier jour de validité du certificat d’étalonnage',
+    connection: 'Connexion',
+    readByEyeHint: 'Vous saisissez ses masses, et le rapport la mentionne',
+    forgetScale: 'Oublier cette balance',
+    forgetTitle: 'Oublier %{name} ?',
+    forgetMessage:
+      'Son adresse et sa date d’étalonnage seront supprimées, et les pesées en cours ne la mentionneront plus. Les rapports enregistrés ne changent pas.',
+    forget: 'Oublier',
+  },
+};

@@ -1,3 +1,135 @@
 import type { Messages } from '../en';
 
-export const scales: Messages['scales'] = {};
+export const scales: Messages['scales'] = {
+  title: 'Teraziler',
+  settingsHint: 'Adlar, seri numaraları ve kalibrasyon',
+  addByAddress: 'Adresle terazi ekle',
+  listWithoutAddress: 'Wifi’siz terazi ekle',
+  readByEye: 'Göstergeden okunur',
+  calibrationOverdue: 'Kalibrasyon dolmuş',
+  status: {
+    found: 'Bulundu',
+    connecting: 'Bağlanıyor…',
+    live: 'Bağlı',
+    lost: 'Koptu',
+    overload: 'Aşırı yük',
+    underload: 'Sıfırın altında',
+  },
+  protocols: {
+    sma: {
+      name: 'SMA',
+      makers: 'Cardinal, Avery, Sartorius',
+    },
+    mtSics: {
+      name: 'MT-SICS',
+      makers: 'Mettler Toledo, Ohaus, Kern',
+    },
+    stGs: {
+      name: 'ST/GS sürekli',
+      makers: 'A&D, CAS, Dini Argeo, Excell, T-Scale',
+    },
+    unknown: {
+      name: 'Sürekli çıkış',
+    },
+  },
+  permission: {
+    title: 'Yerel ağ erişimi kapalı',
+    message:
+      'Aplomb, terazilerinizi bulmak ve ağırlıkları wifi üzerinden okumak için bu izne ihtiyaç duyar. Telefonun ayarlarından izin verin. O zamana kadar ağırlıklar elle girilir.',
+  },
+  connection: {
+    points: 'Tartım noktaları',
+    assignedCount: '%{assigned}/%{total} atandı',
+    noScale: 'Henüz terazi yok',
+    noScaleNamed: 'Terazi belirtilmedi',
+    assign: 'Ata',
+    assignPoint: 'Ata: %{point}',
+    typed: 'Elle',
+    wifiScales: 'Bu ağdaki teraziler',
+    otherScales: 'Diğer teraziler',
+    searching: 'Aranıyor…',
+    lastSeen: 'Son görülme: %{time}',
+    needsProtocol: 'Protokolünü seçmek için dokunun',
+    choosePoint: 'Bu terazi hangi noktanın altında?',
+    nowAt: 'şu an: %{point}',
+    source: 'Ağırlığın kaynağı',
+    sources: {
+      scale: 'Wifi terazi',
+      manual: 'Elle gir',
+    },
+    sourceHints: {
+      scale: 'Emin değil misiniz? Platforma bastırın ve hangi ağırlığın değiştiğine bakın.',
+      manual:
+        'Okuduğunuz teraziyi belirtirseniz raporda seri numarası ve kalibrasyon tarihi yer alır.',
+    },
+    typeWithoutScale: 'Terazi belirtmeden elle gir',
+    empty: 'Terazi bulunamadı – terazilerin wifi ağına bağlanın veya ağırlıkları elle girin',
+    emptyHint:
+      'Telefonda wifi’nin ve terazilerin açık olduğunu kontrol edin. Ağda internet olması gerekmez.',
+    enterManually: 'Ağırlıkları elle gir',
+    manualEntry: 'Elle giriş',
+    manualEntryHint: 'Tüm ağırlıkları kendiniz girin',
+    manualFootnote: 'Hangi teraziden okuduğunuzu belirtmek için bir noktaya dokunun.',
+    startHint: '%{point} için terazi atayın veya elle girin',
+    start: 'Tartımı başlat',
+  },
+  add: {
+    title: 'Terazi ekle',
+    introduction: 'Adres ve port, göstergenin veya wifi dönüştürücüsünün ağ ayarlarında bulunur.',
+    host: 'IP adresi veya ana makine adı',
+    port: 'Port',
+    portHint: 'Genellikle 10001, 8899 veya 23',
+    connect: 'Bağlan',
+    errors: {
+      missingHost: 'Terazinin adresini girin.',
+      invalidHost: '192.168.4.1 gibi 0 ile 255 arasında dört sayı veya bir ana makine adı girin.',
+      missingPort: 'Terazinin portunu girin.',
+      invalidPort: 'Port, 1 ile 65535 arasında bir tam sayıdır.',
+      conflictingPorts: 'Yukarıdaki adres başka bir portla bitiyor. Yalnızca birini bırakın.',
+      taken:
+        'Bu adres “%{name}” terazisine ait. Değiştirmek için önce Ayarlar’dan o teraziyi unutun.',
+    },
+    liveWeight: 'Anlık ağırlık',
+    noWeight: 'Ağırlık alınamadı',
+    probe: {
+      listening: 'Ağırlık bekleniyor…',
+      compare: 'Bu değerin göstergedeki değerle aynı olduğunu kontrol edin.',
+      unreachable:
+        'Bu adresten yanıt gelmiyor. Adresi ve telefonun terazinin wifi ağında olduğunu kontrol edin.',
+      silent:
+        'Cihaz bağlı ancak kendiliğinden ağırlık göndermiyor. Aplomb’un sorgulayabilmesi için protokolünü seçin.',
+      wrongProtocol:
+        'Cihaz bu protokolde ağırlık göndermiyor. Göstergenin çıkış ayarlarını kontrol edin.',
+    },
+    protocol: 'Protokol',
+    protocolWarning:
+      'Göstergenin kılavuzuna bakın. Başka bir protokolün komutları göstergenin darasını alabilir veya onu sıfırlayabilir.',
+    keep: 'Bu teraziyi kaydet',
+    keepHint: 'Terazi, ağırlık gösterdiğinde kaydedilebilir',
+  },
+  list: {
+    heading: 'Terazileriniz',
+    footnote: 'Raporlarda her terazinin seri numarası ve kalibrasyon bitiş tarihi yer alır.',
+    emptyTitle: 'Henüz terazi yok',
+    emptyMessage:
+      'Bir tartımda atadığınız terazi hatırlanır. İsterseniz şimdi de ekleyebilirsiniz.',
+    noCalibration: 'Kalibrasyon kaydı yok',
+    calibrationDue: 'Kalibrasyon bitişi: %{date}',
+    calibrationExpired: 'Kalibrasyon süresi doldu: %{date}',
+  },
+  details: {
+    title: 'Terazi',
+    newTitle: 'Yeni terazi',
+    name: 'Ad',
+    serialNumber: 'Seri numarası',
+    calibrationDue: 'Kalibrasyon bitiş tarihi',
+    calibrationHint: 'Kalibrasyon sertifikasının son geçerlilik günü',
+    connection: 'Bağlantı',
+    readByEyeHint: 'Ağırlıkları siz girersiniz, terazi raporda belirtilir',
+    forgetScale: 'Bu teraziyi unut',
+    forgetTitle: '%{name} unutulsun mu?',
+    forgetMessage:
+      'Adresi ve kalibrasyon tarihi silinir, tamamlanmamış tartımlarda artık belirtilmez. Kayıtlı raporlar değişmez.',
+    forget: 'Unut',
+  },
+};

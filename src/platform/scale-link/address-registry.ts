@@ -1,5 +1,4 @@
-import { formatScaleAddress } from '@/domain/scale';
-import type { ScaleAddress } from '@/services/scale-link';
+import { formatScaleAddress, type ScaleAddress } from '@/domain/scale';
 
 /** Where each scale is. An address has one scale, so that one device can never serve two points. */
 export class AddressRegistry {

@@ -1,6 +1,7 @@
+import type { ScaleAddress } from '@/domain/scale';
 import { PROTOCOLS_BY_ID } from '@/domain/scale-protocols/protocols';
 import type { ScaleFrame } from '@/domain/scale-protocols/scale-protocol';
-import type { ScaleAddress, ScaleEvent, Unsubscribe, ZeroResult } from '@/services/scale-link';
+import type { ScaleEvent, Unsubscribe, ZeroResult } from '@/services/scale-link';
 
 import type { ConnectQueue } from './connect-queue';
 import { ScaleSession } from './scale-session';

@@ -1,8 +1,7 @@
-import { formatScaleAddress } from '@/domain/scale';
+import { formatScaleAddress, type ScaleAddress } from '@/domain/scale';
 import type {
   DiscoveryEvent,
   FoundScale,
-  ScaleAddress,
   ScaleEvent,
   ScaleLink,
   Unsubscribe,

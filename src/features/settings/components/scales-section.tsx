@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { RowGroup, Section } from '@/components/ui';
+import { Row, RowGroup, Section } from '@/components/ui';
 import { useTranslation } from '@/i18n/use-translation';
 
 import { ChoiceSetting } from './choice-setting';
@@ -12,6 +13,12 @@ export function ScalesSection(): ReactElement {
   return (
     <Section label={t('settings.weighing')}>
       <RowGroup>
+        <Row
+          icon="scale-outline"
+          title={t('scales.title')}
+          subtitle={t('scales.settingsHint')}
+          onPress={() => router.push('/settings/scales')}
+        />
         <ChoiceSetting
           name="stabilitySeconds"
           icon="pulse"

@@ -1,0 +1,1 @@
+export { AddScaleScreen as default } from '@/features/scales/add-scale-screen';

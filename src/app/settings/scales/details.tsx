@@ -1,0 +1,1 @@
+export { ScaleDetailsScreen as default } from '@/features/scales/scale-details-screen';

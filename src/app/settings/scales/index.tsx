@@ -1,0 +1,1 @@
+export { ScaleListScreen as default } from '@/features/scales/scale-list-screen';

@@ -1,0 +1,1 @@
+export { ScaleConnectionScreen as default } from '@/features/weighing/scale-connection/scale-connection-screen';

@@ -1,0 +1,41 @@
+import { createScale, formatScaleAddress, getScaleAddress, type Scale } from '@/domain/scale';
+import { createSearchKey } from '@/domain/text';
+import type { FoundScale } from '@/services/scale-link';
+
+/** The network knows the address; the name, serial number and calibration are the user's. */
+export function mergeFoundScale(rememberedScales: readonly Scale[], found: FoundScale): Scale {
+  const scale = rememberedScales.find(({ id }) => id === found.id) ?? createScale(found.id);
+  return {
+    ...scale,
+    name: scale.name || found.name,
+    serialNumber: scale.serialNumber || (found.serialNumber ?? ''),
+    lastHost: found.host,
+    lastPort: found.port,
+    protocol: found.protocol ?? scale.protocol,
+  };
+}
+
+/** Remembered and found scales as one list, by name. */
+export function listKnownScales(
+  rememberedScales: readonly Scale[],
+  foundScales: readonly FoundScale[] = [],
+): Scale[] {
+  return [
+    ...foundScales.map((found) => mergeFoundScale(rememberedScales, found)),
+    ...rememberedScales.filter((scale) => !foundScales.some(({ id }) => id === scale.id)),
+  ].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+}
+
+function getSortKey({ name, id }: Scale): string {
+  return `${createSearchKey(name)} ${id}`;
+}
+
+export function getAddressText(scale: Scale): string | null {
+  const address = getScaleAddress(scale);
+  return address && formatScaleAddress(address);
+}
+
+/** Joins the parts that are present, each once: a new scale is named after its serial number. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return [...new Set(parts.filter(Boolean))].join(' · ');
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+
+import { Badge, Button, Row } from '@/components/ui';
+import type { FigureFormat } from '@/domain/format-quantity';
+import { resolveText } from '@/domain/language';
+import type { Scale } from '@/domain/scale';
+import type { Reading } from '@/domain/weighing';
+import { CalibrationBadge } from '@/features/scales/components/calibration-badge';
+import { ScaleStatus } from '@/features/scales/components/scale-status';
+import { joinDetails } from '@/features/scales/known-scales';
+import { useTranslation } from '@/i18n/use-translation';
+
+interface PointRowProps {
+  reading: Reading;
+  scale: Scale | undefined;
+  performedAt: number;
+  format: FigureFormat;
+  onPress: () => void;
+}
+
+export function PointRow({
+  reading,
+  scale,
+  performedAt,
+  format,
+  onPress,
+}: PointRowProps): ReactElement {
+  const { t, language } = useTranslation();
+  const point = resolveText(reading.pointLabel, language);
+  const isTyped = reading.source === 'manual';
+
+  if (!scale && !isTyped) {
+    return (
+      <Row
+        title={point}
+        subtitle={t('scales.connection.noScale')}
+        trailing={
+          <Button
+            variant="tinted"
+            size="compact"
+            label={t('scales.connection.assign')}
+            accessibilityLabel={t('scales.connection.assignPoint', { point })}
+            onPress={onPress}
+          />
+        }
+      />
+    );
+  }
+  return (
+    <Row
+      title={point}
+      subtitle={
+        scale ? joinDetails(scale.name, scale.serialNumber) : t('scales.connection.noScaleNamed')
+      }
+      trailing={
+        <>
+          {scale && !isTyped ? (
+            <ScaleStatus scaleId={scale.id} format={format} />
+          ) : (
+            <Badge icon="keypad" label={t('scales.connection.typed')} />
+          )}
+          {scale && <CalibrationBadge scale={scale} time={performedAt} />}
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { runTransaction } from '@/db/database';
+import { saveScale } from '@/db/repositories/scales';
+import { updateWeighing } from '@/db/repositories/weighings';
+import { useDatabaseMutation } from '@/db/use-database-mutation';
+import type { WeighingUpdate } from '@/db/use-weighing';
+import { isScaleResponding } from '@/domain/live-scale';
+import type { Scale } from '@/domain/scale';
+import { proposeAssignments, recordAssignments } from '@/domain/scale-assignment';
+import { useLiveScales } from '@/features/scales/live-scales';
+
+export type ChangeAssignment = (update: WeighingUpdate) => Promise<void>;
+
+/** Stores the proposed assignment with `update` applied, and remembers the scales that it uses. */
+export function useChangeAssignment(
+  weighingId: string,
+  scales: readonly Scale[],
+): ChangeAssignment {
+  return useDatabaseMutation(['weighings', 'scales'], (database, update: WeighingUpdate) =>
+    runTransaction(database, (transaction) => {
+      const weighing = updateWeighing(transaction, weighingId, (stored) =>
+        update(proposeAssignments(stored, scales)),
+      );
+      const now = Date.now();
+      for (const scale of recordAssignments(weighing, scales)) {
+        const isSeen = isScaleResponding(useLiveScales.getState()[scale.id]);
+        saveScale(transaction, {
+          ...scale,
+          lastSeen: isSeen ? now : scale.lastSeen,
+          updatedAt: now,
+        });
+      }
+    }),
+  ).mutateAsync;
+}
