@@ -80,6 +80,8 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      // It rejects `fc.assert` and `Papa.unparse`, which are those libraries' documented usage.
+      'import/no-named-as-default-member': 'off',
     },
   },
   {

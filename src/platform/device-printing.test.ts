@@ -1,5 +1,4 @@
 import { File, Paths } from 'expo-file-system';
-import { CodedError } from 'expo-modules-core';
 import { printAsync, printToFileAsync } from 'expo-print';
 
 import { printPdf, renderPdf } from './device-printing';
@@ -8,6 +7,8 @@ jest.mock('expo-print', () => ({
   printAsync: jest.fn(async () => undefined),
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/1.pdf', numberOfPages: 1 })),
 }));
+
+const createCodedError = (code, message) => Object.assign(new Error(message), { code });
 
 function createPdfUri() {
   const file = new File(Paths.document, 'report.pdf');
@@ -31,12 +32,12 @@ test('renders with margins and independently of the system font size', async () 
 });
 
 test('cancelling the iOS print dialog is not an error', async () => {
-  printAsync.mockRejectedValueOnce(new CodedError('ERR_PRINT_INCOMPLETE', 'Did not complete'));
+  printAsync.mockRejectedValueOnce(createCodedError('ERR_PRINT_INCOMPLETE', 'Did not complete'));
   await expect(printPdf(createPdfUri())).resolves.toBeUndefined();
 });
 
 test('reports a failed print job', async () => {
-  printAsync.mockRejectedValueOnce(new CodedError('ERR_PRINTING_JOB_FAILED', 'Job failed'));
+  printAsync.mockRejectedValueOnce(createCodedError('ERR_PRINTING_JOB_FAILED', 'Job failed'));
   await expect(printPdf(createPdfUri())).rejects.toThrow('Job failed');
 });
 
