@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n/use-translation';
-import { getToneColors, radius, sizes, spacing, useTheme } from '@/theme';
+import { getToneColors, sizes, spacing, useTheme } from '@/theme';
 
 import { Field, type FieldProps } from './field';
 import { Icon, type IconName } from './icon';

@@ -15,6 +15,7 @@ import { Dialog } from './dialog';
 import { OptionPicker } from './option-picker';
 import { PromptDialog } from './prompt-dialog';
 import { Row } from './row';
+import { TouchBlocker } from './touch-blocker';
 
 interface RequestProps<Request> {
   request: Request;
@@ -76,9 +77,9 @@ function ActionListDialog({ request, close }: RequestProps<ActionListRequest>): 
 }
 
 /** Mounted once at the root, where it draws the dialog that the dialog store holds. */
-export function DialogHost(): ReactElement | null {
+export function DialogHost(): ReactElement {
   const dialog = useDialogStore((state) => state.dialog);
-  if (dialog === null) return null;
+  if (dialog === null) return <TouchBlocker />;
 
   const { id, request, close } = dialog;
   switch (request.type) {

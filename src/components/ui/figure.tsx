@@ -4,17 +4,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fontFamilies, typography } from '@/theme';
 
 import { Text, type TextTone } from './text';
+import { estimateTextWidth, fitFontSize } from './text-metrics';
 
 const SIZES = {
-  headline: { variant: 'headlineFigure', unitFontSize: 18, missingText: '– – –' },
-  tile: { variant: 'tileFigure', unitFontSize: 13, missingText: '– – –' },
-  medium: { variant: 'figure', unitFontSize: 13, missingText: '–' },
-  small: { variant: 'rowFigure', unitFontSize: 13, missingText: '–' },
+  headline: { variant: 'headlineFigure', unitFontSize: 18, isLarge: true },
+  tile: { variant: 'tileFigure', unitFontSize: 13, isLarge: true },
+  medium: { variant: 'figure', unitFontSize: 13, isLarge: false },
+  small: { variant: 'rowFigure', unitFontSize: 13, isLarge: false },
 } as const;
-
-/** Upper bounds of Inter's advance widths, in em. */
-const GLYPH_WIDTH = 0.65;
-const SEPARATOR_WIDTH = 0.3;
 
 export interface FigureProps {
   /** Formatted text. Null draws dashes and no unit. */
@@ -24,42 +21,32 @@ export interface FigureProps {
   tone?: TextTone;
 }
 
-function estimateTextWidth(text: string, fontSize: number): number {
-  const separatorCount = text.replace(/[^.,\s]/g, '').length;
-  const glyphCount = text.length - separatorCount;
-  return (glyphCount * GLYPH_WIDTH + separatorCount * SEPARATOR_WIDTH) * fontSize;
-}
-
-/** A value with its muted unit. The two large sizes shrink to fit, so no digit is ever cut off. */
+/** A value with its muted unit. A large value shrinks to fit, so that no digit is cut off. */
 export function Figure({ value, unit, size = 'medium', tone }: FigureProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const [layout, setLayout] = useState({ naturalWidth: 0, width: 0 });
-  const { variant, unitFontSize, missingText } = SIZES[size];
+  // Null while the parent grants the figure its natural width.
+  const [widthLimit, setWidthLimit] = useState<number | null>(null);
+  const { variant, unitFontSize, isLarge } = SIZES[size];
   const { style, maxFontScale } = typography[variant];
-  const isLarge = size === 'headline' || size === 'tile';
-  const valueText = value ?? missingText;
-  const unitText = value !== null && unit ? `\u00A0${unit}` : '';
+  const textScale = Math.min(fontScale, maxFontScale);
 
+  const unitText = value === null ? '' : (unit ?? '');
+  const valueText = (value ?? (isLarge ? '– – –' : '–')) + (unitText && '\u00A0');
+  const unitWidth = estimateTextWidth(unitText, unitFontSize);
   const naturalWidth = Math.ceil(
-    (estimateTextWidth(valueText, style.fontSize) + estimateTextWidth(unitText, unitFontSize) + 8) *
-      Math.min(fontScale, maxFontScale),
+    (estimateTextWidth(valueText, style.fontSize) + unitWidth) * textScale,
   );
-  const isConstrained = layout.width > 0 && layout.width < layout.naturalWidth - 1;
-  const scale = isConstrained ? Math.min(layout.width / naturalWidth, 1) : 1;
+  const valueWidth = widthLimit === null ? null : widthLimit / textScale - unitWidth;
 
   const text = (
     <Text
       variant={variant}
       tone={tone ?? (value === null ? 'tertiary' : 'primary')}
-      style={{ fontSize: style.fontSize * scale }}
+      style={{ fontSize: fitFontSize(valueText, style.fontSize, valueWidth) }}
     >
       {valueText}
       {unitText !== '' && (
-        <Text
-          variant={variant}
-          tone="tertiary"
-          style={[styles.unit, { fontSize: unitFontSize * scale }]}
-        >
+        <Text variant={variant} tone="tertiary" style={[styles.unit, { fontSize: unitFontSize }]}>
           {unitText}
         </Text>
       )}
@@ -70,7 +57,9 @@ export function Figure({ value, unit, size = 'medium', tone }: FigureProps): Rea
   return (
     <View
       style={[styles.frame, { width: naturalWidth }]}
-      onLayout={(event) => setLayout({ naturalWidth, width: event.nativeEvent.layout.width })}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setWidthLimit(layout.width < naturalWidth - 1 ? layout.width : null)
+      }
     >
       {text}
     </View>
@@ -79,5 +68,10 @@ export function Figure({ value, unit, size = 'medium', tone }: FigureProps): Rea
 
 const styles = StyleSheet.create({
   frame: { maxWidth: '100%', flexShrink: 1 },
-  unit: { fontFamily: fontFamilies.semibold, letterSpacing: 0, fontVariant: [] },
+  unit: {
+    fontFamily: fontFamilies.semibold,
+    lineHeight: undefined,
+    letterSpacing: 0,
+    fontVariant: [],
+  },
 });

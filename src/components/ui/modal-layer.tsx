@@ -1,9 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { durations } from '@/theme';
+
+import { TouchBlocker } from './touch-blocker';
 
 interface ModalLayerProps {
   backgroundColor: string;
@@ -13,17 +15,23 @@ interface ModalLayerProps {
 
 /** Open while mounted. It has no native transition, so that another modal can follow it. */
 export function ModalLayer({ backgroundColor, onClose, children }: ModalLayerProps): ReactElement {
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: durations.normal }));
+  }, [opacity]);
+
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <Animated.View
-        entering={FadeIn.duration(durations.normal)}
         onAccessibilityEscape={onClose}
-        style={[styles.layer, { backgroundColor }]}
+        style={[styles.layer, { backgroundColor }, fadeStyle]}
       >
         <KeyboardAvoidingView behavior="padding" style={styles.layer}>
           {children}
         </KeyboardAvoidingView>
       </Animated.View>
+      <TouchBlocker />
     </Modal>
   );
 }

@@ -11,6 +11,7 @@ import { Field, FieldBox, type FieldProps } from './field';
 import { Input } from './input';
 import { toggleSign, type ParseFailure, type QuantityInputProps } from './quantity-input-state';
 import { Text } from './text';
+import { TileInput } from './tile-input';
 import { Touchable } from './touchable';
 import { useQuantityInput } from './use-quantity-input';
 
@@ -30,16 +31,6 @@ export interface QuantityFieldProps extends FieldProps, QuantityInputProps {
   ref?: Ref<{ focus: () => void }>;
 }
 
-/** The number of characters that fit on half a narrow screen at the tile's full font size. */
-const TILE_CHARACTER_COUNT = 4.5;
-const MIN_TILE_FONT_SIZE = 16;
-
-function getTileFontSize(text: string): number {
-  const { fontSize } = typography.tileFigure.style;
-  const scale = Math.min(TILE_CHARACTER_COUNT / Math.max(text.length - 0.5, 1), 1);
-  return Math.max(fontSize * scale, MIN_TILE_FONT_SIZE);
-}
-
 function getFailureMessage(failure: ParseFailure, t: Translate): string {
   return t(`ui.number.${failure.reason === 'ambiguous' ? 'ambiguous' : failure.cause}`);
 }
@@ -56,6 +47,7 @@ export function QuantityField({
   autoFocus,
   ref,
   error,
+  style,
   ...fieldProps
 }: QuantityFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -74,10 +66,11 @@ export function QuantityField({
   const message = failure && !isIncomplete ? getFailureMessage(failure, t) : error;
   const unit = getUnitSymbol(quantity, format.displayUnitSystem);
   const isTile = variant === 'tile';
+  const NumberInput = isTile ? TileInput : Input;
 
   return (
-    <View style={[styles.container, fieldProps.style]}>
-      <Field isLabelHidden={isTile} {...fieldProps} style={undefined} error={message}>
+    <View style={[styles.container, style]}>
+      <Field isLabelHidden={isTile} {...fieldProps} error={message}>
         <FieldBox
           hasError={Boolean(message)}
           isFocused={isFocused}
@@ -100,12 +93,12 @@ export function QuantityField({
               </Text>
             </Touchable>
           )}
-          <Input
+          <NumberInput
             ref={inputRef}
             aria-label={fieldProps.label}
             accessibilityHint={message ?? unit}
             keyboardType="decimal-pad"
-            maxFontSizeMultiplier={typography[isTile ? 'tileFigure' : 'figure'].maxFontScale}
+            maxFontSizeMultiplier={typography.figure.maxFontScale}
             value={text}
             placeholder={placeholder}
             autoFocus={autoFocus}
@@ -116,11 +109,7 @@ export function QuantityField({
               finishEditing();
               onBlur?.();
             }}
-            style={[
-              styles.input,
-              isSigned && styles.signedInput,
-              isTile && [styles.tileInput, { fontSize: getTileFontSize(text) }],
-            ]}
+            style={[styles.input, isSigned && styles.signedInput]}
           />
           <Text variant="secondaryStrong" tone="tertiary" style={!isTile && styles.unit}>
             {unit}
@@ -167,5 +156,4 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     borderBottomWidth: 2,
   },
-  tileInput: { fontFamily: fontFamilies.bold, paddingLeft: 0, letterSpacing: -0.6 },
 });

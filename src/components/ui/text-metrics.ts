@@ -1,0 +1,15 @@
+/** Upper bounds of the advance widths of Inter's bold tabular figures, in em. */
+const GLYPH_WIDTH = 0.65;
+const SEPARATOR_WIDTH = 0.3;
+
+export function estimateTextWidth(text: string, fontSize: number): number {
+  const separatorCount = text.replace(/[^.,\s]/g, '').length;
+  const glyphCount = text.length - separatorCount;
+  return (glyphCount * GLYPH_WIDTH + separatorCount * SEPARATOR_WIDTH) * fontSize;
+}
+
+/** The largest size up to `fontSize` at which `text` fits `width`, which is null before layout. */
+export function fitFontSize(text: string, fontSize: number, width: number | null): number {
+  if (width === null || width <= 0) return fontSize;
+  return fontSize * Math.min(width / estimateTextWidth(text, fontSize), 1);
+}
