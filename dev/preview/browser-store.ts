@@ -1,6 +1,6 @@
 import { clear, createStore, entries, promisifyRequest } from 'idb-keyval';
 
-export interface BrowserStore {
+interface BrowserStore {
   readAll(): Promise<Map<string, Uint8Array>>;
   /** Null deletes the entry. */
   write(key: string, bytes: Uint8Array | null): void;

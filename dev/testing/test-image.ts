@@ -1,4 +1,4 @@
-export interface TestImage {
+interface TestImage {
   format: string;
   width: number;
   height: number;
