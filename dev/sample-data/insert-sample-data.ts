@@ -51,7 +51,8 @@ export function insertSampleData(database: Database, options: SampleDataOptions)
     const lastSequences = new Map<number, number>();
     const latestReports = new Map<string, SavedReport>();
     const savedReports = createTimestamps(reportCount, now, random).map((performedAt, index) => {
-      const aircraft = fleet[index % fleetSize] ?? random.pickItem(fleet);
+      // Counted from the newest, so that the most common types head every list.
+      const aircraft = fleet[(reportCount - 1 - index) % fleetSize] ?? random.pickItem(fleet);
       const year = new Date(performedAt).getFullYear();
       const sequence = (lastSequences.get(year) ?? getLastReportSequence(transaction, year)) + 1;
       const weighing = createSampleWeighing(aircraft, performedAt, scales, random);

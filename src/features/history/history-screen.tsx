@@ -47,6 +47,7 @@ function ReportHistory(): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const [filter, setFilter] = useState(EMPTY_REPORT_FILTER);
+  const [hasDateFields, setHasDateFields] = useState(false);
   const { pages, loadNextPage } = useReportPages(filter);
   const { exportCsv, progress } = useCsvExport();
   const items = buildHistoryItems(pages);
@@ -54,6 +55,11 @@ function ReportHistory(): ReactElement {
   function changeFilter(changes: Partial<ReportFilter>): void {
     setFilter((currentFilter) => ({ ...currentFilter, ...changes }));
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function clearFilters(): void {
+    setHasDateFields(false);
+    changeFilter(EMPTY_REPORT_FILTER);
   }
 
   return (
@@ -70,7 +76,12 @@ function ReportHistory(): ReactElement {
         />
       }
     >
-      <HistoryFilters filter={filter} onChange={changeFilter} />
+      <HistoryFilters
+        filter={filter}
+        onChange={changeFilter}
+        hasDateFields={hasDateFields}
+        onDateFieldsToggle={setHasDateFields}
+      />
       {progress !== null && (
         <View style={styles.progress}>
           <ProgressBar label={t('history.csv.progress')} progress={progress} />
@@ -95,10 +106,7 @@ function ReportHistory(): ReactElement {
             tone="neutral"
             title={t('history.noMatches.title')}
             message={t('history.noMatches.message')}
-            action={{
-              label: t('history.noMatches.clear'),
-              onPress: () => changeFilter(EMPTY_REPORT_FILTER),
-            }}
+            action={{ label: t('history.noMatches.clear'), onPress: clearFilters }}
           />
         }
       />

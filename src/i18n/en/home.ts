@@ -9,7 +9,7 @@ export const home = {
   unfinished: {
     label: 'Weighing in progress',
     noRegistration: 'No registration yet',
-    started: 'started %{time}',
+    started: 'Started %{time}',
     resume: 'Resume',
     resumeLabel: 'Resume %{name}',
     discardLabel: 'Discard %{name}',

@@ -12,7 +12,7 @@ export const home: Messages['home'] = {
   unfinished: {
     label: 'Pesée en cours',
     noRegistration: 'Sans immatriculation',
-    started: 'début %{time}',
+    started: 'Début : %{time}',
     resume: 'Reprendre',
     resumeLabel: 'Reprendre %{name}',
     discardLabel: 'Abandonner %{name}',

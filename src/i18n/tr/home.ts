@@ -11,7 +11,7 @@ export const home: Messages['home'] = {
   unfinished: {
     label: 'Devam eden tartım',
     noRegistration: 'Tescil girilmedi',
-    started: 'başlangıç %{time}',
+    started: 'Başlangıç: %{time}',
     resume: 'Devam et',
     resumeLabel: 'Devam et: %{name}',
     discardLabel: 'Vazgeç: %{name}',

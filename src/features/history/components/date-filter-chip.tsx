@@ -9,11 +9,11 @@ import { DATE_PRESETS, describeDateRange, getPresetRange } from '../date-ranges'
 
 interface DateFilterChipProps {
   range: DateRange;
-  isCustom: boolean;
-  onChange: (range: DateRange, isCustom: boolean) => void;
+  isEditing: boolean;
+  onChange: (range: DateRange, isEditing: boolean) => void;
 }
 
-export function DateFilterChip({ range, isCustom, onChange }: DateFilterChipProps): ReactElement {
+export function DateFilterChip({ range, isEditing, onChange }: DateFilterChipProps): ReactElement {
   const { t, language } = useTranslation();
   const rangeText = describeDateRange(range, language);
 
@@ -39,7 +39,7 @@ export function DateFilterChip({ range, isCustom, onChange }: DateFilterChipProp
   return (
     <FilterChip
       label={rangeText ?? t('history.dates.all')}
-      isActive={isCustom || rangeText !== null}
+      isActive={isEditing || rangeText !== null}
       onPress={chooseRange}
       onClear={() => onChange(EMPTY_REPORT_FILTER.dateRange, false)}
     />

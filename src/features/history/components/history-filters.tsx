@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipRow, DateField, SearchField } from '@/components/ui';
@@ -12,16 +12,32 @@ import { TemplateFilterChip } from './template-filter-chip';
 interface HistoryFiltersProps {
   filter: ReportFilter;
   onChange: (changes: Partial<ReportFilter>) => void;
+  hasDateFields: boolean;
+  onDateFieldsToggle: (hasDateFields: boolean) => void;
 }
 
-export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactElement {
+export function HistoryFilters({
+  filter,
+  onChange,
+  hasDateFields,
+  onDateFieldsToggle,
+}: HistoryFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const [hasDateFields, setHasDateFields] = useState(false);
   const { from, to } = filter.dateRange;
 
-  function changeDateRange(dateRange: DateRange, isCustom = true): void {
-    setHasDateFields(isCustom);
+  function changeDateRange(dateRange: DateRange, isEditing: boolean): void {
+    onDateFieldsToggle(isEditing);
     onChange({ dateRange });
+  }
+
+  // One end pushes the other along, so the range is never inverted.
+  function changeStart(day: number): void {
+    changeDateRange({ from: day, to: to === null ? null : Math.max(to, day) }, true);
+  }
+
+  /** A complete range closes the fields, and gives their space back to the list. */
+  function changeEnd(day: number): void {
+    changeDateRange({ from: from === null ? null : Math.min(from, day), to: day }, from === null);
   }
 
   return (
@@ -38,7 +54,7 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
         />
         <DateFilterChip
           range={filter.dateRange}
-          isCustom={hasDateFields}
+          isEditing={hasDateFields}
           onChange={changeDateRange}
         />
       </ChipRow>
@@ -50,7 +66,7 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
             label={t('history.dates.from')}
             placeholder={t('ui.choose')}
             value={from}
-            onChange={(day) => changeDateRange({ from: day, to: to && Math.max(to, day) })}
+            onChange={changeStart}
             style={styles.dateField}
           />
           <DateField
@@ -58,7 +74,7 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
             label={t('history.dates.to')}
             placeholder={t('ui.choose')}
             value={to}
-            onChange={(day) => changeDateRange({ from: from && Math.min(from, day), to: day })}
+            onChange={changeEnd}
             style={styles.dateField}
           />
         </View>

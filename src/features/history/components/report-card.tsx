@@ -5,19 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { LimitBadge } from '@/components/limit-badge';
 import { Card, Figure, Text } from '@/components/ui';
 import type { ReportSummary } from '@/db/repositories/report-list';
-import { getAircraftName } from '@/domain/template';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
 import { spacing } from '@/theme';
 
 import { useKeyFigures } from '../use-key-figures';
+import { AircraftLine } from './aircraft-line';
 import { ReportMarks } from './report-marks';
 
 export function ReportCard({ summary }: { summary: ReportSummary }): ReactElement {
   const { t, language } = useTranslation();
   const { report, weighing } = summary;
   const figures = useKeyFigures(summary);
-  const aircraftName = getAircraftName(weighing.templateSnapshot, language);
   const date = formatDate(weighing.performedAt, 'dayMonth', language);
   const number = t('history.reportNumber', { number: report.number });
   return (
@@ -28,9 +27,7 @@ export function ReportCard({ summary }: { summary: ReportSummary }): ReactElemen
         </Text>
         <LimitBadge status={figures.limitStatus} basis={figures.limitBasis} />
       </View>
-      <Text variant="secondary" tone="tertiary">
-        {aircraftName} · {date}
-      </Text>
+      <AircraftLine template={weighing.templateSnapshot} dateText={date} />
       <View style={styles.figures}>
         <Figure size="small" {...figures.weight} />
         <Figure size="small" {...figures.cg} />

@@ -1,46 +1,79 @@
-import { isThisYear } from 'date-fns/isThisYear';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LimitBadge } from '@/components/limit-badge';
-import { Figure, Row, Text } from '@/components/ui';
+import { Figure, Text, Touchable } from '@/components/ui';
 import type { ReportSummary } from '@/db/repositories/report-list';
-import { getAircraftName } from '@/domain/template';
+import type { Language } from '@/domain/language';
+import { AircraftLine } from '@/features/history/components/aircraft-line';
 import { ReportMarks } from '@/features/history/components/report-marks';
 import { useKeyFigures } from '@/features/history/use-key-figures';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
+
+/** A date further away than this needs its year to be unambiguous. */
+const RECENT_MONTH_COUNT = 6;
+
+function formatRecentDate(date: number, language: Language): string {
+  const isRecent = Math.abs(differenceInMonths(Date.now(), date)) < RECENT_MONTH_COUNT;
+  return formatDate(date, isRecent ? 'dayMonth' : 'shortDate', language);
+}
 
 export function RecentReportRow({ summary }: { summary: ReportSummary }): ReactElement {
   const { t, language } = useTranslation();
+  const { colors } = useTheme();
   const { registration, templateSnapshot, performedAt } = summary.weighing;
   const figures = useKeyFigures(summary);
-  const dateStyle = isThisYear(performedAt) ? 'dayMonth' : 'shortDate';
-  const date = formatDate(performedAt, dateStyle, language);
   return (
-    <Row
-      title={registration}
-      subtitle={`${getAircraftName(templateSnapshot, language)} · ${date}`}
-      hasChevron={false}
+    <Touchable
       onPress={() => router.push(`/reports/${summary.report.id}`)}
-      trailing={
-        <>
-          <View style={styles.weight}>
-            <Text variant="secondary" tone="tertiary">
-              {t(`balance.resultKind.${figures.kind}`)}
-            </Text>
-            <Figure size="small" {...figures.weight} />
-          </View>
-          <LimitBadge status={figures.limitStatus} basis={figures.limitBasis} />
-          <ReportMarks summary={summary} />
-        </>
-      }
-    />
+      style={[styles.row, { borderTopColor: colors.border }]}
+      pressedStyle={{ backgroundColor: colors.control }}
+    >
+      <View style={styles.line}>
+        <Text variant="bodyStrong" style={styles.registration}>
+          {registration}
+        </Text>
+        <View style={styles.weight}>
+          <Text variant="secondary" tone="tertiary">
+            {t(`balance.resultKind.${figures.kind}`)}
+          </Text>
+          <Figure size="small" {...figures.weight} />
+        </View>
+      </View>
+      <View style={styles.line}>
+        <AircraftLine
+          template={templateSnapshot}
+          dateText={formatRecentDate(performedAt, language)}
+          style={styles.aircraft}
+        />
+        <LimitBadge status={figures.limitStatus} basis={figures.limitBasis} />
+      </View>
+      <ReportMarks summary={summary} />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  weight: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  row: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderTopWidth: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  registration: { flexGrow: 1, maxWidth: '100%' },
+  weight: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    maxWidth: '100%',
+  },
+  // The badge moves to its own line before the aircraft gets less than this.
+  aircraft: { flexGrow: 1, flexBasis: 150, minWidth: 0 },
 });

@@ -28,8 +28,11 @@ export function UnfinishedWeighingCard({ weighing }: { weighing: Weighing }): Re
         <Text variant="heading" tone={registration ? 'primary' : 'tertiary'}>
           {registration || t('home.unfinished.noRegistration')}
         </Text>
+        <Text variant="secondary" tone="tertiary" numberOfLines={1}>
+          {aircraftName}
+        </Text>
         <Text variant="secondary" tone="tertiary">
-          {aircraftName} · {t('home.unfinished.started', { time })}
+          {t('home.unfinished.started', { time })}
         </Text>
       </View>
       <View style={styles.actions}>
@@ -53,6 +56,6 @@ export function UnfinishedWeighingCard({ weighing }: { weighing: Weighing }): Re
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  texts: { flexGrow: 1, flexBasis: 140, gap: 2 },
+  texts: { flexGrow: 1, flexBasis: 130, minWidth: 0, gap: 2 },
   actions: { marginBottom: -spacing.md },
 });
