@@ -1,13 +1,17 @@
+import { z } from 'zod';
+
 import type { PointPosition } from './template';
 import type { Weighing } from './weighing';
 
 export type ArmsOrigin = 'published' | 'nominal' | 'template' | 'measured';
 
-export interface TapeMeasurements {
+// Messages are translation keys.
+export const tapeMeasurementsSchema = z.object({
   /** Negative when the main wheels are forward of the datum. */
-  datumToMains: number;
-  wheelbase: number;
-}
+  datumToMains: z.number('common.required'),
+  wheelbase: z.number('common.required').positive('weighing.arms.wheelbaseNotPositive'),
+});
+export type TapeMeasurements = z.infer<typeof tapeMeasurementsSchema>;
 
 export function getArmsOrigin(weighing: Weighing): ArmsOrigin {
   if (weighing.armsMeasuredAt !== null) return 'measured';

@@ -1,6 +1,7 @@
 import { buildCorrection, buildDraft, buildTemplate } from '../../dev/testing/weighing-builders';
 import { findFluidMismatches, getCorrectionLoad, getStandardDensity } from './corrections';
 
+const imperialTemplate = buildTemplate({ unitSystem: 'imperial' });
 const template = buildTemplate({
   usableFuelArm: 48,
   usableFuelVolume: 53,
@@ -45,10 +46,12 @@ it.each([
   ['jetA1', 6.7, 0.79],
   ['oil', 7.5, 0.88],
 ])('gives %s a density of %p lb/gal or %p kg/L', (fluid, imperial, metric) => {
-  expect(getStandardDensity(fluid, 'imperial', 'imperial')).toBe(imperial);
-  expect(getStandardDensity(fluid, 'metric', 'metric')).toBe(metric);
+  expect(getStandardDensity(fluid, buildDraft(imperialTemplate))).toBe(imperial);
+  expect(getStandardDensity(fluid, buildDraft())).toBe(metric);
 });
 
 it('converts the density of the display units for storage', () => {
-  expect(getStandardDensity('avgas', 'metric', 'imperial')).toBeCloseTo(6.0087, 4);
+  expect(
+    getStandardDensity('avgas', buildDraft(imperialTemplate, { unitSystem: 'metric' })),
+  ).toBeCloseTo(6.0087, 4);
 });

@@ -27,13 +27,14 @@ export interface FluidMismatches {
 }
 
 /** The customary density of the display units, converted for storage. */
-export function getStandardDensity(
-  fluid: FuelType | 'oil',
-  displayUnitSystem: UnitSystem,
-  storedUnitSystem: UnitSystem,
-): number {
-  const density = STANDARD_DENSITIES[fluid][displayUnitSystem];
-  return convertQuantity(density, 'density', displayUnitSystem, storedUnitSystem);
+export function getStandardDensity(fluid: FuelType | 'oil', weighing: Weighing): number {
+  const density = STANDARD_DENSITIES[fluid][weighing.unitSystem];
+  return convertQuantity(
+    density,
+    'density',
+    weighing.unitSystem,
+    weighing.templateSnapshot.unitSystem,
+  );
 }
 
 /** A removal has a negative weight. */

@@ -2,7 +2,7 @@ import { calculateBalance, type Balance } from './balance';
 import type { LiveScale } from './live-scale';
 import { calculateNetWeight, validateNetWeight, type NetWeightError } from './net-weight';
 import { convertScaleWeight, type UnitSystem } from './units';
-import type { Reading } from './weighing';
+import type { Reading, Weighing } from './weighing';
 
 type WeightlessStatus = 'unassigned' | 'empty' | 'connecting' | 'lost' | 'overload' | 'underload';
 
@@ -34,6 +34,16 @@ export function getPointState(
     gross,
     reading.tare,
     unitSystem,
+  );
+}
+
+export function getPointStates(
+  weighing: Weighing,
+  liveScales: Readonly<Record<string, LiveScale | undefined>>,
+): PointState[] {
+  const { unitSystem } = weighing.templateSnapshot;
+  return weighing.readings.map((reading) =>
+    getPointState(reading, liveScales[reading.scaleId ?? ''], unitSystem),
   );
 }
 

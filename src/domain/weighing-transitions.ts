@@ -1,7 +1,10 @@
 import type { Reading, Weighing } from './weighing';
+import { hasCompleteDetails } from './weighing-details';
 import { calculateAsWeighedBalance, calculateResult } from './weighing-result';
 
 type WeighingState = Weighing['state'];
+
+export type ReadingChange = Partial<Pick<Reading, 'gross' | 'tare'>>;
 
 function assertState(weighing: Weighing, ...expectedStates: WeighingState[]): void {
   if (!expectedStates.includes(weighing.state)) {
@@ -49,7 +52,7 @@ export function setStep(weighing: Weighing, step: 'scales' | 'live'): Weighing {
 export function updateReading(
   weighing: Weighing,
   readingId: string,
-  patch: Partial<Pick<Reading, 'gross' | 'tare'>>,
+  patch: ReadingChange,
 ): Weighing {
   return patchReading(reopenWeighing(weighing), readingId, patch);
 }
@@ -109,11 +112,7 @@ export function beginEditing(weighing: Weighing): Weighing {
 }
 
 /** A manual correction of a captured value, which the report flags. */
-export function editReading(
-  weighing: Weighing,
-  readingId: string,
-  patch: Partial<Pick<Reading, 'gross' | 'tare'>>,
-): Weighing {
+export function editReading(weighing: Weighing, readingId: string, patch: ReadingChange): Weighing {
   assertState(weighing, 'draft');
   const edited = patchReading(weighing, readingId, patch);
   const hasChanged = edited.readings.some(
@@ -130,6 +129,9 @@ export function finishEditing(weighing: Weighing): Weighing {
 
 export function markSaved(weighing: Weighing): Weighing {
   assertState(weighing, 'captured');
+  if (!hasCompleteDetails(weighing)) {
+    throw new Error(`Weighing ${weighing.id} has a missing or invalid detail`);
+  }
   if (calculateResult(weighing) === null) {
     throw new Error(`Weighing ${weighing.id} has no result: its corrections leave no weight`);
   }

@@ -43,20 +43,25 @@ export function describeOilState({ oilState }: Weighing, t: Translate): string {
   return t(oilState === null ? 'common.notRecorded' : `balance.oilState.${oilState}`);
 }
 
+export function describeUnexpectedCorrection(
+  item: Correction,
+  weighing: Weighing,
+  t: Translate,
+): string {
+  const correction = describeCorrection(item, t);
+  return item.kind === 'oil'
+    ? t('balance.mismatch.unexpectedOil', { correction, state: describeOilState(weighing, t) })
+    : t('balance.mismatch.unexpectedFuel', { correction, state: describeFuelState(weighing, t) });
+}
+
 /** One sentence for each way in which the corrections differ from the fuel and oil states. */
 export function describeFluidMismatches(
   { missing, unexpected }: FluidMismatches,
   weighing: Weighing,
   t: Translate,
 ): string[] {
-  const describeUnexpected = (item: Correction): string => {
-    const correction = describeCorrection(item, t);
-    return item.kind === 'oil'
-      ? t('balance.mismatch.unexpectedOil', { correction, state: describeOilState(weighing, t) })
-      : t('balance.mismatch.unexpectedFuel', { correction, state: describeFuelState(weighing, t) });
-  };
   return [
     ...missing.map(({ kind }) => t(`balance.mismatch.${kind}`)),
-    ...unexpected.map(describeUnexpected),
+    ...unexpected.map((item) => describeUnexpectedCorrection(item, weighing, t)),
   ];
 }

@@ -13,6 +13,7 @@ export { FormQuantityField, FormTextField, translateFieldError } from './form-fi
 export { Icon, IconSquare, type IconName } from './icon';
 export { IconButton } from './icon-button';
 export { Notice } from './notice';
+export { PickerField } from './picker-field';
 export { ProgressBar } from './progress-bar';
 export { QuantityField } from './quantity-field';
 export { Row } from './row';

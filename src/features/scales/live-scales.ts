@@ -16,3 +16,8 @@ export function setLiveScale(scaleId: string, liveScale: LiveScale | undefined):
   if (shallow(useLiveScales.getState()[scaleId], liveScale)) return;
   useLiveScales.setState({ [scaleId]: liveScale });
 }
+
+/** For event handlers, which need the values of this moment and not of the last render. */
+export function getLiveScales(): Record<string, LiveScale | undefined> {
+  return useLiveScales.getState();
+}

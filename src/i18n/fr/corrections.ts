@@ -1,3 +1,61 @@
 import type { Messages } from '../en';
 
-export const corrections: Messages['corrections'] = {};
+export const corrections: Messages['corrections'] = {
+  title: 'Corrections',
+  summary: 'Carburant, huile, équipements à ajouter ou retirer',
+  count: { one: '%{count} correction', other: '%{count} corrections' },
+  states: 'Pendant la pesée',
+  list: 'Retraits et ajouts',
+  listNote:
+    'Retirez ce qui a été pesé sans faire partie de l’aéronef à vide. Ajoutez ce qui manquait.',
+  add: 'Ajouter une correction',
+  review: 'Vérifier',
+  deleteTitle: 'Supprimer cette correction ?',
+  action: { remove: 'Retrait', add: 'Ajout' },
+  actionHint: {
+    remove: 'Pesé, mais ne fait pas partie de l’aéronef à vide.',
+    add: 'Fait partie de l’aéronef à vide, mais n’a pas été pesé.',
+  },
+  kind: {
+    usableFuel: 'Carburant utilisable',
+    unusableFuel: 'Carburant inutilisable',
+    oil: 'Huile',
+    item: 'Équipement',
+  },
+  form: {
+    newTitle: 'Nouvelle correction',
+    editTitle: 'Correction',
+    action: 'Retrait ou ajout',
+    kind: 'Nature',
+    label: 'Désignation',
+    optionalLabel: 'Désignation (facultative)',
+    amountType: 'Quantité en',
+    weight: 'Masse',
+    volume: 'Volume',
+    density: 'Densité',
+    fuelType: 'Type de carburant',
+  },
+  proposal: {
+    title: {
+      usableFuel: 'Retirer le carburant utilisable',
+      unusableFuel: 'Ajouter le carburant inutilisable',
+      oil: 'Ajouter l’huile',
+    },
+    byVolume:
+      'Le modèle indique %{amount} au bras de %{arm}. Choisissez le type de carburant pour obtenir la masse à vide.',
+    byWeight: 'Le modèle indique %{amount} au bras de %{arm}. La masse à vide l’inclut.',
+    apply: 'L’ajouter',
+    adjust: 'Autres valeurs',
+    enter: 'Saisir les valeurs',
+  },
+  errors: {
+    labelRequired: 'Désignez l’équipement.',
+    fuelTypeRequired: 'Choisissez le type de carburant.',
+    density: 'Saisissez une densité entre %{min} et %{max}.',
+    notPositive: 'Saisissez plus de 0. Retrait ou Ajout donne le signe.',
+    tooHeavy: 'Une correction vaut au plus %{max}.',
+    leavesNoWeight: 'Il ne resterait aucune masse à l’aéronef.',
+    totalLeavesNoWeight: 'Les corrections retirent autant ou plus que la masse pesée',
+    tooMany: 'Une pesée compte au plus %{max} corrections.',
+  },
+};

@@ -7,7 +7,7 @@ import type { Weighing, WeighingStep } from '@/domain/weighing';
 
 import { getStepRoute } from '../weighing-routes';
 
-const STEP_COUNT = 4;
+export const STEP_COUNT = 4;
 
 const STEPS: Record<WeighingStep, { number: number; previous?: WeighingStep }> = {
   details: { number: 1 },

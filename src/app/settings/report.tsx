@@ -1,0 +1,1 @@
+export { ReportSettingsScreen as default } from '@/features/settings/report-settings-screen';

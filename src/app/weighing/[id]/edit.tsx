@@ -1,0 +1,1 @@
+export { EditValuesScreen as default } from '@/features/weighing/live/edit-values-screen';

@@ -1,0 +1,1 @@
+export { LiveWeighingScreen as default } from '@/features/weighing/live/live-weighing-screen';

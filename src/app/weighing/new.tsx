@@ -1,0 +1,1 @@
+export { NewWeighingScreen as default } from '@/features/weighing/details/new-weighing-screen';

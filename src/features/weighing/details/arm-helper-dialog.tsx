@@ -1,0 +1,85 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { Button, ButtonRow, Dialog, FormQuantityField, Stat, StatRow } from '@/components/ui';
+import { useUpdateWeighing } from '@/db/use-weighing';
+import {
+  deriveArm,
+  setMeasuredArms,
+  tapeMeasurementsSchema,
+  type TapeMeasurements,
+} from '@/domain/arms';
+import { formatQuantity } from '@/domain/format-quantity';
+import { resolveText } from '@/domain/language';
+import type { Weighing } from '@/domain/weighing';
+import { useTranslation } from '@/i18n/use-translation';
+
+import { useWeighingFormat } from '../use-weighing-format';
+
+interface ArmHelperDialogProps {
+  weighing: Weighing;
+  onClose: () => void;
+}
+
+/** Derives the three arms from two tape measurements. */
+export function ArmHelperDialog({ weighing, onClose }: ArmHelperDialogProps): ReactElement {
+  const { t, language } = useTranslation();
+  const format = useWeighingFormat(weighing);
+  const { mutate: updateWeighing } = useUpdateWeighing(weighing.id);
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(tapeMeasurementsSchema) });
+  const measurements = tapeMeasurementsSchema.safeParse(useWatch({ control })).data;
+  const thirdWheel = weighing.readings.some(({ position }) => position === 'nose')
+    ? 'nose'
+    : 'tail';
+
+  function applyMeasurements(validMeasurements: TapeMeasurements): void {
+    const arms = weighing.readings.map(({ position }) => deriveArm(position, validMeasurements));
+    updateWeighing((stored) => setMeasuredArms(stored, arms, Date.now()), { onSuccess: onClose });
+  }
+
+  return (
+    <Dialog
+      title={t('weighing.arms.helper')}
+      message={t('weighing.arms.helperMessage')}
+      onClose={onClose}
+      closesOnBackdropPress={false}
+      footer={
+        <ButtonRow>
+          <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+          <Button label={t('weighing.arms.apply')} onPress={handleSubmit(applyMeasurements)} />
+        </ButtonRow>
+      }
+    >
+      <FormQuantityField
+        control={control}
+        name="datumToMains"
+        label={t('weighing.arms.datumToMains')}
+        hint={t('weighing.arms.datumToMainsHint')}
+        quantity="length"
+        format={format}
+        isSigned
+      />
+      <FormQuantityField
+        control={control}
+        name="wheelbase"
+        label={t('weighing.arms.wheelbase')}
+        hint={t(`weighing.arms.wheelbaseHint.${thirdWheel}`)}
+        quantity="length"
+        format={format}
+      />
+      <StatRow>
+        {weighing.readings.map(({ id, pointLabel, position }) => (
+          <Stat
+            key={id}
+            size="small"
+            label={resolveText(pointLabel, language)}
+            value={null}
+            {...(measurements &&
+              formatQuantity(deriveArm(position, measurements), 'length', format))}
+          />
+        ))}
+      </StatRow>
+    </Dialog>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { Row, RowGroup, Section } from '@/components/ui';
+import { listRecentAircraft } from '@/db/repositories/recent-aircraft';
+import { useDatabaseQuery } from '@/db/use-database-query';
+import { getAircraftName } from '@/domain/template';
+import type { Weighing } from '@/domain/weighing';
+import { formatDate } from '@/i18n/format-date';
+import { useTranslation } from '@/i18n/use-translation';
+
+interface RecentAircraftSectionProps {
+  /** Narrows the list as the user types. */
+  registration: string;
+  onSelect: (lastWeighing: Weighing) => unknown;
+}
+
+export function RecentAircraftSection({
+  registration,
+  onSelect,
+}: RecentAircraftSectionProps): ReactElement | null {
+  const { t, language } = useTranslation();
+  const lastWeighings = useDatabaseQuery(['reports', 'recentAircraft', registration], (database) =>
+    listRecentAircraft(database, registration),
+  );
+  if (lastWeighings.length === 0) return null;
+
+  return (
+    <Section
+      label={t('weighing.details.recentAircraft')}
+      footnote={t('weighing.details.recentAircraftNote')}
+    >
+      <RowGroup>
+        {lastWeighings.map((weighing) => (
+          <Row
+            key={weighing.id}
+            icon="airplane"
+            title={weighing.registration}
+            subtitle={[
+              getAircraftName(weighing.templateSnapshot, language),
+              formatDate(weighing.performedAt, 'shortDate', language),
+            ].join(' · ')}
+            onPress={() => onSelect(weighing)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Row, RowGroup, Section, SwitchRow } from '@/components/ui';
+import { useUpdateWeighing } from '@/db/use-weighing';
+import type { SavedReport } from '@/domain/report';
+import { getAircraftName } from '@/domain/template';
+import type { Weighing } from '@/domain/weighing';
+import { formatDate } from '@/i18n/format-date';
+import { useTranslation } from '@/i18n/use-translation';
+import { useSettings } from '@/store/settings';
+
+import { getStepRoute } from '../weighing-routes';
+
+interface ReportSectionProps {
+  weighing: Weighing;
+  previousReport: SavedReport | null;
+}
+
+/** What the report will say besides its figures, each with a way to change it. */
+export function ReportSection({ weighing, previousReport }: ReportSectionProps): ReactElement {
+  const { t, language } = useTranslation();
+  const { mutate: updateWeighing } = useUpdateWeighing(weighing.id);
+  const signerName = useSettings((settings) => settings.signerName);
+  const signerLicenceNumber = useSettings((settings) => settings.signerLicenceNumber);
+  const signer = [signerName, signerLicenceNumber].filter((text) => text !== '').join(' · ');
+
+  return (
+    <Section label={t('weighing.result.report')}>
+      <RowGroup>
+        <Row
+          icon="airplane"
+          title={t('weighing.details.title')}
+          subtitle={`${weighing.registration} · ${getAircraftName(weighing.templateSnapshot, language)}`}
+          onPress={() => router.push(getStepRoute(weighing.id, 'details'))}
+        />
+        <Row
+          icon="person"
+          title={t('weighing.result.signer')}
+          subtitle={signer || t('weighing.result.noSigner')}
+          onPress={() => router.push('/settings/report')}
+        />
+        {previousReport && (
+          <SwitchRow
+            icon="swap-horizontal"
+            title={t('weighing.result.supersedes', { number: previousReport.report.number })}
+            subtitle={formatDate(previousReport.weighing.performedAt, 'longDate', language)}
+            value={weighing.supersedesPrevious}
+            onChange={(supersedesPrevious) =>
+              updateWeighing((stored) => ({ ...stored, supersedesPrevious }))
+            }
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
