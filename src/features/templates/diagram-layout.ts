@@ -12,6 +12,8 @@ import type { Translate } from '@/i18n/translate';
 
 export const DIAGRAM_FONT_SIZE = 12;
 const AXIS_PADDING = 12;
+/** Semibold digits are a little wider than the estimate, and no digit may be cut off. */
+const LABEL_SLACK = 10;
 const MAX_NAME_LENGTH = 22;
 
 /** While the user types, any figure can be null (blank) or NaN (unparseable). */
@@ -51,8 +53,8 @@ function isDrawable(value: number | null): value is number {
 }
 
 function createLabel(x: number, lines: string[], tone: Label['tone']): Label {
-  const width = Math.max(...lines.map((line) => estimateTextWidth(line, DIAGRAM_FONT_SIZE)));
-  return { x, width, lines, tone };
+  const textWidth = Math.max(...lines.map((line) => estimateTextWidth(line, DIAGRAM_FONT_SIZE)));
+  return { x, width: textWidth + LABEL_SLACK, lines, tone };
 }
 
 function formatPointNames(points: DiagramFigures['points'], t: Translate): string {
@@ -109,7 +111,7 @@ export function buildDiagramLayout(
   if (hasChord) {
     const span = getSpan(lemac, lemac + macLength);
     const label = createLabel(span.left + span.width / 2, [t('templates.diagram.chord')], 'accent');
-    chord = { ...span, hasLabel: span.width >= 2 * label.width };
+    chord = { ...span, hasLabel: span.width >= 1.5 * label.width };
     if (!chord.hasLabel) upperLabels.push(label);
   }
 

@@ -92,7 +92,7 @@ export const templates = {
     loadingHint: 'These give the useful load and fill in the fuel corrections.',
     citationKept:
       'This template cites the sources of the one it was copied from. Changing a figure or the datum removes the citation.',
-    hasErrors: 'Not saved yet: correct the fields marked in red.',
+    hasErrors: 'Not saved yet: correct the marked fields.',
   },
   points: {
     count: '%{pointCount} of %{max}',
@@ -109,7 +109,7 @@ export const templates = {
     },
   },
   diagram: {
-    title: 'To scale, in %{unit}',
+    title: 'To scale (%{unit})',
     description: 'Drawing, from front to rear: %{marks}',
     forward: 'Forward',
     aft: 'Aft',

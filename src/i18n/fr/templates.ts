@@ -14,8 +14,8 @@ export const templates: Messages['templates'] = {
   standardLabel: {
     nose: 'Roue avant',
     tail: 'Roulette de queue',
-    left: 'Roue principale gauche',
-    right: 'Roue principale droite',
+    left: 'Roue gauche',
+    right: 'Roue droite',
   },
   list: {
     filter: 'Modèles à afficher',
@@ -95,7 +95,7 @@ export const templates: Messages['templates'] = {
       'Ces valeurs donnent la charge utile et préremplissent les corrections de carburant.',
     citationKept:
       'Ce modèle cite les sources de celui dont il est la copie. Modifier une valeur ou la référence retire cette citation.',
-    hasErrors: 'Non enregistré : corrigez les champs signalés en rouge.',
+    hasErrors: 'Non enregistré : corrigez les champs signalés.',
   },
   points: {
     count: '%{pointCount} sur %{max}',
@@ -112,7 +112,7 @@ export const templates: Messages['templates'] = {
     },
   },
   diagram: {
-    title: 'À l’échelle, en %{unit}',
+    title: 'À l’échelle (%{unit})',
     description: 'Schéma, de l’avant vers l’arrière : %{marks}',
     forward: 'Avant',
     aft: 'Arrière',

@@ -94,7 +94,7 @@ export const templates: Messages['templates'] = {
     loadingHint: 'Bu değerler faydalı yükü verir ve yakıt düzeltmelerini doldurur.',
     citationKept:
       'Bu şablon, kopyalandığı şablonun kaynaklarını gösterir. Bir değeri veya referans hattını değiştirmek kaynak bilgisini kaldırır.',
-    hasErrors: 'Kaydedilmedi: kırmızı işaretli alanları düzeltin.',
+    hasErrors: 'Kaydedilmedi: işaretli alanları düzeltin.',
   },
   points: {
     count: '%{pointCount} / %{max}',
@@ -111,12 +111,12 @@ export const templates: Messages['templates'] = {
     },
   },
   diagram: {
-    title: 'Ölçekli, %{unit}',
+    title: 'Ölçekli (%{unit})',
     description: 'Çizim, önden arkaya: %{marks}',
     forward: 'Ön',
     aft: 'Arka',
     chord: 'MAC',
-    range: '%{from} ile %{to}',
+    range: '%{from} – %{to}',
     empty: 'Çizimi görmek için bir kol girin.',
   },
   sheet: {

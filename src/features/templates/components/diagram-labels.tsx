@@ -61,7 +61,6 @@ export function DiagramLabels({ labels, edge, linesPerRow }: DiagramLabelsProps)
 const styles = StyleSheet.create({
   leader: { position: 'absolute', width: 1, marginLeft: -0.5 },
   label: { position: 'absolute' },
-  // Wide glyphs overhang the estimated width, so that no digit is replaced by an ellipsis.
-  text: { fontSize: DIAGRAM_FONT_SIZE, marginHorizontal: -DIAGRAM_FONT_SIZE },
+  text: { fontSize: DIAGRAM_FONT_SIZE },
   name: { fontFamily: fontFamilies.regular },
 });

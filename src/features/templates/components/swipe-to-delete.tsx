@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -11,7 +12,8 @@ interface SwipeToDeleteProps {
   itemId: string;
   accessibilityLabel: string;
   onDelete: () => Promise<void>;
-  children: ReactNode;
+  /** `isRevealed` is true from the start of a swipe, whose end must not count as a press. */
+  children: (isRevealed: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({
@@ -23,14 +25,18 @@ export function SwipeToDelete({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId]);
   useLayoutEffect(() => swipeableRef.current?.reset(), [itemId]);
 
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
       renderRightActions={() => (
         <Touchable
+          aria-hidden={!isRevealed}
           aria-label={accessibilityLabel}
           onPress={() => {
             swipeableRef.current?.close();
@@ -45,7 +51,7 @@ export function SwipeToDelete({
         </Touchable>
       )}
     >
-      {children}
+      {children(isRevealed)}
     </Swipeable>
   );
 }

@@ -31,20 +31,22 @@ export function TemplateRow({ template, actions }: TemplateRowProps): ReactEleme
   const { t } = useTranslation();
   const { id, name, isPredefined, isHidden } = template;
   const isLocked = isPredefined && !isHidden;
-  const row = (
+  const renderRow = (isPressIgnored = false): ReactElement => (
     <Row
       title={name}
       subtitle={describeTemplate(template, t)}
       trailing={isLocked && <Badge icon="lock-closed" label={t('templates.predefined')} />}
       hasChevron={isLocked}
-      onPress={() => router.push({ pathname: '/templates/[id]', params: { id } })}
+      onPress={() => {
+        if (!isPressIgnored) router.push({ pathname: '/templates/[id]', params: { id } });
+      }}
     />
   );
 
-  if (isLocked) return row;
+  if (isLocked) return renderRow();
   if (isHidden) {
     return (
-      <RowWithControl row={row}>
+      <RowWithControl row={renderRow()}>
         <Button
           variant="tinted"
           size="compact"
@@ -62,15 +64,17 @@ export function TemplateRow({ template, actions }: TemplateRowProps): ReactEleme
       accessibilityLabel={t('templates.actions.deleteNamed', { name })}
       onDelete={() => actions.requestDeletion(template)}
     >
-      <RowWithControl row={row}>
-        <IconButton
-          icon="ellipsis-horizontal"
-          iconSize={18}
-          tone="accent"
-          label={t('templates.actions.more', { name })}
-          onPress={() => actions.openMenu(template)}
-        />
-      </RowWithControl>
+      {(isRevealed) => (
+        <RowWithControl row={renderRow(isRevealed)}>
+          <IconButton
+            icon="ellipsis-horizontal"
+            iconSize={18}
+            tone="accent"
+            label={t('templates.actions.more', { name })}
+            onPress={() => actions.openMenu(template)}
+          />
+        </RowWithControl>
+      )}
     </SwipeToDelete>
   );
 }
