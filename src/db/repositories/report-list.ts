@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { and, count, desc, eq, exists, gte, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, exists, gte, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Report, Result } from '@/domain/report';
@@ -92,16 +92,17 @@ export function listRecentReports(database: Database, limit: number): ReportSumm
 
 /** The templates that have a saved report, hidden ones included. */
 export function listReportTemplates(database: Database): ReportTemplate[] {
-  const savedWeighings = database
-    .select({ id: weighings.id })
+  // One pass over the index; a correlated subquery would make one for each unused template.
+  const usedTemplateIds = database
+    .select({ id: weighings.templateId })
     .from(weighings)
-    .where(and(eq(weighings.templateId, templates.id), eq(weighings.state, 'saved')));
+    .where(eq(weighings.state, 'saved'));
   const { id, model, isHidden } = templates;
   return database
     .select({ id, model, isHidden, brandName: brands.name })
     .from(templates)
     .innerJoin(brands, eq(brands.id, templates.brandId))
-    .where(exists(savedWeighings))
+    .where(inArray(id, usedTemplateIds))
     .all();
 }
 
@@ -109,15 +110,17 @@ function createCondition(filter: ReportFilter, cursor: ReportCursor | null): SQL
   const { performedAt, id, registrationKey, templateId, state } = weighings;
   const { from, to } = filter.dateRange;
   const searchKey = createRegistrationKey(filter.registration);
+  const endCondition =
+    to === null ? undefined : lt(performedAt, startOfDay(addDays(to, 1)).getTime());
   return and(
     eq(state, 'saved'),
     // Unlike LIKE, instr has no wildcards, so "%" and "_" match only themselves.
     searchKey === '' ? undefined : sql`instr(${registrationKey}, ${searchKey}) > 0`,
     filter.templateId === null ? undefined : eq(templateId, filter.templateId),
     from === null ? undefined : gte(performedAt, startOfDay(from).getTime()),
-    to === null ? undefined : lt(performedAt, startOfDay(addDays(to, 1)).getTime()),
+    // SQLite seeks on one upper bound only, and the cursor is the tighter one.
     cursor === null
-      ? undefined
+      ? endCondition
       : sql`(${performedAt}, ${id}) < (${cursor.performedAt}, ${cursor.id})`,
   );
 }
