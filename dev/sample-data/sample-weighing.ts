@@ -87,7 +87,7 @@ function createFluids(
     return { fuelState: 'unusableOnly', oilState: 'full', corrections };
   }
 
-  const density = getStandardDensity('avgas', unitSystem, unitSystem);
+  const density = getStandardDensity('avgas', { unitSystem, templateSnapshot: template });
   const fuelRemoval: Correction = {
     id: random.createId(),
     kind: 'usableFuel',

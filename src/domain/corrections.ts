@@ -27,7 +27,10 @@ export interface FluidMismatches {
 }
 
 /** The customary density of the display units, converted for storage. */
-export function getStandardDensity(fluid: FuelType | 'oil', weighing: Weighing): number {
+export function getStandardDensity(
+  fluid: FuelType | 'oil',
+  weighing: Pick<Weighing, 'unitSystem' | 'templateSnapshot'>,
+): number {
   const density = STANDARD_DENSITIES[fluid][weighing.unitSystem];
   return convertQuantity(
     density,
