@@ -9,8 +9,7 @@ jest.mock('expo-localization', () => ({
 beforeEach(() => {
   jest.clearAllMocks();
   resetStores();
-});
-
-afterEach(() => {
+  // Restored only after the previous test's unmount: StatusBar would pass a fake handle to Node's
+  // `clearImmediate`, which then stops running immediates.
   jest.useRealTimers();
 });
