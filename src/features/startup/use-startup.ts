@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync as loadFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -19,10 +18,7 @@ type StartupState =
 /** Fonts and settings load first, so that a database error is shown in the user's language. */
 async function startApp(services: Services): Promise<StartupState> {
   try {
-    await Promise.all([
-      loadFonts({ ...fontSources, ...Ionicons.font }),
-      loadSettings(services.keyValueStorage),
-    ]);
+    await Promise.all([loadFonts(fontSources), loadSettings(services.keyValueStorage)]);
     return { status: 'ready', database: await prepareDatabase(await services.openDatabase()) };
   } catch (error) {
     return { status: 'failed', error };

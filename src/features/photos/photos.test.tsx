@@ -1,0 +1,184 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { findWeighing, insertWeighing } from '@/db/repositories/weighings';
+
+import { setAppState } from '../../../dev/testing/app-state';
+import { insertTestTemplate } from '../../../dev/testing/insert-test-report';
+import { fakeCamera } from '../../../dev/testing/mocks/expo-camera';
+import { advanceTime, renderApp } from '../../../dev/testing/render-app';
+import { decodeTestImage } from '../../../dev/testing/test-image';
+import { buildCapturedWeighing } from '../../../dev/testing/weighing-builders';
+
+async function pressButtons(...names: string[]) {
+  for (const name of names) {
+    await userEvent.press(screen.getByRole('button', { name }));
+    await advanceTime(500);
+  }
+}
+
+async function renderResult(photoCount = 0) {
+  const photos = Array.from({ length: photoCount }, (_, index) => ({
+    id: `photo-${index}`,
+    fileUri: `photos/photo-${index}.jpg`,
+    takenAt: 0,
+  }));
+  const weighing = { ...buildCapturedWeighing(), photos };
+  const { services, database } = await renderApp({
+    url: `/weighing/${weighing.id}/result`,
+    prepare: (context) => {
+      insertTestTemplate(context.database, weighing.templateSnapshot);
+      insertWeighing(context.database, weighing);
+      for (const { fileUri } of photos) context.services.files.putFile(fileUri, new Uint8Array(1));
+    },
+  });
+  return {
+    services,
+    weighingId: weighing.id,
+    getPhotos: () => findWeighing(database, weighing.id)!.photos,
+    listFiles: () => services.files.listFiles('photos'),
+  };
+}
+
+describe('taking a photo', () => {
+  it.each([
+    [
+      { width: 3024, height: 4032 },
+      { width: 1200, height: 1600 },
+    ],
+    [
+      { width: 4032, height: 3024 },
+      { width: 1600, height: 1200 },
+    ],
+    [
+      { width: 640, height: 480 },
+      { width: 640, height: 480 },
+    ],
+  ])('stores a picture of %j as a JPEG of %j', async (pictureSize, expectedSize) => {
+    fakeCamera.pictureSize = pictureSize;
+    const { services, getPhotos } = await renderResult();
+    await pressButtons('Add photo', 'Take photo', 'Use photo');
+    expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+    const storedBytes = services.files.readFile(`photos/${getPhotos()[0]!.id}.jpg`);
+    expect(decodeTestImage(storedBytes)).toEqual({ format: 'jpeg', ...expectedSize });
+  });
+
+  it('stores nothing for a retaken picture', async () => {
+    const { listFiles } = await renderResult();
+    await pressButtons('Add photo', 'Take photo', 'Retake');
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+    expect(listFiles()).toEqual([]);
+  });
+
+  it('adds one photo for a double tap on Use photo', async () => {
+    const { getPhotos } = await renderResult();
+    await pressButtons('Add photo', 'Take photo');
+    const button = screen.getByRole('button', { name: 'Use photo' });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime(500);
+    expect(getPhotos()).toHaveLength(1);
+  });
+
+  it('opens one camera for a double tap on Add photo', async () => {
+    await renderResult();
+    const button = screen.getByRole('button', { name: 'Add photo' });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime(500);
+    await pressButtons('Back');
+    expect(screen.getByText('0 of 3')).toBeOnTheScreen();
+  });
+
+  it('offers no fourth photo', async () => {
+    const { weighingId } = await renderResult(3);
+    expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
+    act(() => router.push(`/weighing/${weighingId}/camera`));
+    expect(await screen.findByText(/at most 3 photos/)).toBeOnTheScreen();
+  });
+});
+
+describe('camera permission', () => {
+  it('explains a refusal and returns to the result without a photo', async () => {
+    fakeCamera.promptResult = 'denied';
+    await renderResult();
+    await pressButtons('Add photo');
+    expect(screen.getByText(/still save the report without a photo/)).toBeOnTheScreen();
+    await pressButtons('Continue without a photo');
+    expect(screen.getByRole('button', { name: 'Save report' })).toBeEnabled();
+  });
+
+  it('asks again while the system allows it', async () => {
+    fakeCamera.promptResult = 'denied';
+    await renderResult();
+    await pressButtons('Add photo');
+    fakeCamera.promptResult = 'granted';
+    await pressButtons('Allow camera');
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  it('opens the system settings, and shows the viewfinder once access is granted there', async () => {
+    fakeCamera.permission = 'blocked';
+    const { services } = await renderResult();
+    await pressButtons('Add photo', 'Open Settings');
+    expect(services.systemSettingsOpenCount).toBe(1);
+    fakeCamera.permission = 'granted';
+    act(() => setAppState('active'));
+    expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+  });
+});
+
+describe('failures', () => {
+  it('offers Retry when the camera does not start', async () => {
+    fakeCamera.mountErrorMessage = 'Camera is in use';
+    await renderResult();
+    await pressButtons('Add photo');
+    expect(screen.getByText('The camera did not start')).toBeOnTheScreen();
+    fakeCamera.mountErrorMessage = null;
+    await pressButtons('Retry');
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  it('reports a capture that resolves without a file', async () => {
+    fakeCamera.isWriteFailing = true;
+    await renderResult();
+    await pressButtons('Add photo', 'Take photo');
+    expect(screen.getByText(/did not work/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  it('keeps the picture when storage is full, and stores it once there is room', async () => {
+    const { services, getPhotos } = await renderResult();
+    await pressButtons('Add photo', 'Take photo');
+    services.files.setAvailableBytes(0);
+    await pressButtons('Use photo');
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+    services.files.setAvailableBytes();
+    await pressButtons('Use photo');
+    expect(getPhotos()).toHaveLength(1);
+  });
+
+  it('leaves no file when the row cannot be written', async () => {
+    const { services, listFiles } = await renderResult();
+    await pressButtons('Add photo', 'Take photo');
+    services.sqliteClient.execSync('PRAGMA query_only = ON');
+    await pressButtons('Use photo');
+    expect(screen.getByText(/did not work/)).toBeOnTheScreen();
+    expect(listFiles()).toEqual([]);
+  });
+});
+
+describe('removing a photo', () => {
+  it('deletes its row and its file after confirmation', async () => {
+    const { listFiles } = await renderResult(2);
+    await pressButtons('Photo 1', 'Remove photo', 'Remove');
+    expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+    expect(listFiles()).toEqual(['photos/photo-1.jpg']);
+  });
+
+  it('keeps the photo when the user cancels', async () => {
+    const { getPhotos } = await renderResult(1);
+    await pressButtons('Photo 1', 'Remove photo', 'Cancel');
+    expect(getPhotos()).toHaveLength(1);
+  });
+});
