@@ -89,7 +89,6 @@ function ReportHistory(): ReactElement {
       )}
       <FlashList
         ref={listRef}
-        testID="history-list"
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}

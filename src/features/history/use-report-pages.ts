@@ -19,13 +19,18 @@ export function useReportPages(filter: ReportFilter): {
   const database = useDatabase();
   const readPage = (cursor: ReportCursor | null): ReportPage =>
     listReportPage(database, filter, cursor, HISTORY_PAGE_SIZE);
-  const { data, fetchNextPage } = useInfiniteQuery({
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: ['reports' satisfies QueryScope, 'history', filter],
     queryFn: ({ pageParam }) => readPage(pageParam),
     initialPageParam: null as ReportCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     initialData: () => ({ pages: [readPage(null)], pageParams: [null] }),
   });
-  // Cancelling the refetch that follows a save or a delete would leave the loaded pages stale.
-  return { pages: data.pages, loadNextPage: () => void fetchNextPage({ cancelRefetch: false }) };
+
+  function loadNextPage(): void {
+    // Cancelling the refetch that follows a save or a delete would leave the loaded pages stale.
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { pages: data.pages, loadNextPage };
 }
