@@ -13,16 +13,18 @@ import { Touchable, type PressHandler } from './touchable';
 interface PillProps {
   label: string;
   isActive: boolean;
+  /** The fill while inactive. */
+  surface: 'card' | 'control';
   leadingIcon?: IconName;
   trailingIcon?: IconName;
 }
 
-function Pill({ label, isActive, leadingIcon, trailingIcon }: PillProps): ReactElement {
+function Pill({ label, isActive, surface, leadingIcon, trailingIcon }: PillProps): ReactElement {
   const { colors } = useTheme();
   const tone = isActive ? 'accent' : 'secondary';
   const pillColors = isActive
     ? { backgroundColor: getToneColors(colors, 'accent').tint, borderColor: colors.accent }
-    : { backgroundColor: colors.card, borderColor: colors.border };
+    : { backgroundColor: colors[surface], borderColor: colors.border };
   return (
     <View style={[styles.pill, pillColors]}>
       {leadingIcon && <Icon name={leadingIcon} size={14} tone={tone} />}
@@ -71,6 +73,7 @@ export function ChoiceChips<Value extends string | number>({
               <Pill
                 label={option.label}
                 isActive={isSelected}
+                surface="control"
                 leadingIcon={isSelected ? 'checkmark' : undefined}
               />
             </Touchable>
@@ -103,6 +106,7 @@ export function FilterChip({ label, isActive, onPress, onClear }: FilterChipProp
         <Pill
           label={label}
           isActive={isActive}
+          surface="card"
           trailingIcon={clearFilter ? 'close' : 'chevron-down'}
         />
       </Touchable>

@@ -61,6 +61,11 @@ export function StepProgress({ current, total }: StepProgressProps): ReactElemen
 const styles = StyleSheet.create({
   track: { height: 6, borderRadius: radius.pill, overflow: 'hidden' },
   fill: { height: '100%', borderRadius: radius.pill },
-  steps: { flexDirection: 'row', gap: spacing.xs, marginHorizontal: spacing.lg },
+  steps: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.xs,
+  },
   step: { flex: 1, height: 3, borderRadius: radius.pill },
 });

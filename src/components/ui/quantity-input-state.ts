@@ -11,7 +11,7 @@ export interface QuantityInputProps {
   value: number | null;
 }
 
-export interface QuantityInputState {
+interface QuantityInputState {
   text: string;
   failure: ParseFailure | null;
   /** The props that this state was last reconciled with. */

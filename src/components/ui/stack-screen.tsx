@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -12,6 +12,7 @@ import { StepProgress, type StepProgressProps } from './progress-bar';
 import { ScreenBody, type ScreenBodyProps } from './screen-body';
 import { ScreenHeader } from './screen-header';
 import { Text, type TextTone } from './text';
+import { TouchBlocker } from './touch-blocker';
 import type { PressHandler } from './touchable';
 
 interface StackScreenProps extends ScreenBodyProps {
@@ -47,6 +48,7 @@ export function StackScreen({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = Math.max(insets.bottom, spacing.md);
   // The keyboard covers the home indicator, so the footer needs no inset above it.
@@ -61,7 +63,7 @@ export function StackScreen({
       />
       {step && <StepProgress {...step} />}
       <ScreenBody
-        paddingTop={spacing.md}
+        paddingTop={spacing.sm}
         paddingBottom={spacing.lg + (footer ? 0 : bottomInset)}
         footerHeight={footer ? footerHeight - keyboardOverlap : 0}
         {...bodyProps}
@@ -85,6 +87,7 @@ export function StackScreen({
               </Text>
             ) : null}
             {footer}
+            {isFocused && <TouchBlocker />}
           </View>
         </KeyboardStickyView>
       ) : null}
