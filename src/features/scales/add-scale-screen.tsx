@@ -46,7 +46,8 @@ export function AddScaleScreen(): ReactElement {
     if (address === null) return setTypedScale(null);
     const id = scaleLink.addScale(address);
     reconnectScale(id);
-    setTypedScale({ ...address, id, name: formatScaleAddress(address), serialNumber: null });
+    const name = t('scales.add.defaultName', { number: rememberedScales.length + 1 });
+    setTypedScale({ ...address, id, name, serialNumber: null });
   }
 
   async function keepScale(): Promise<void> {

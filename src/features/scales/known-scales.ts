@@ -15,19 +15,22 @@ export function mergeFoundScale(rememberedScales: readonly Scale[], found: Found
   };
 }
 
-/** Remembered and found scales as one list, by name. */
+function sortByName(scales: Scale[]): Scale[] {
+  const getSortKey = ({ name, id }: Scale): string => `${createSearchKey(name)} ${id}`;
+  return scales.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+}
+
+/** The scales that were found, then the other remembered ones. */
 export function listKnownScales(
   rememberedScales: readonly Scale[],
   foundScales: readonly FoundScale[] = [],
 ): Scale[] {
   return [
-    ...foundScales.map((found) => mergeFoundScale(rememberedScales, found)),
-    ...rememberedScales.filter((scale) => !foundScales.some(({ id }) => id === scale.id)),
-  ].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
-}
-
-function getSortKey({ name, id }: Scale): string {
-  return `${createSearchKey(name)} ${id}`;
+    ...sortByName(foundScales.map((found) => mergeFoundScale(rememberedScales, found))),
+    ...sortByName(
+      rememberedScales.filter(({ id }) => !foundScales.some((found) => found.id === id)),
+    ),
+  ];
 }
 
 export function getAddressText(scale: Scale): string | null {

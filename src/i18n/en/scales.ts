@@ -4,7 +4,6 @@ export const scales = {
   addByAddress: 'Add a scale by address',
   listWithoutAddress: 'List a scale without wifi',
   readByEye: 'Read by eye',
-  calibrationOverdue: 'Calibration overdue',
   status: {
     found: 'Found',
     connecting: 'Connecting…',
@@ -65,6 +64,8 @@ export const scales = {
     emptyHint:
       'Check that the phone’s wifi is on and that the scales are switched on. The network needs no internet.',
     enterManually: 'Enter weights manually',
+    calibrationOverdue: '%{name}: calibration overdue. The report will say so.',
+    updateCalibration: 'Update the date',
     manualEntry: 'Manual entry',
     manualEntryHint: 'Type every weight yourself',
     manualFootnote: 'Tap a point to name the scale that you read it from.',
@@ -102,6 +103,7 @@ export const scales = {
     protocol: 'Protocol',
     protocolWarning:
       'Take it from the indicator’s manual. Another protocol’s commands can tare or reset an indicator.',
+    defaultName: 'Scale %{number}',
     keep: 'Keep this scale',
     keepHint: 'A scale can be kept once it shows a weight',
   },
@@ -113,7 +115,7 @@ export const scales = {
       'A scale is remembered once you assign it in a weighing. You can also add one now.',
     noCalibration: 'Calibration not recorded',
     calibrationDue: 'Calibration due %{date}',
-    calibrationExpired: 'Calibration overdue: was due %{date}',
+    calibrationExpired: 'Calibration expired %{date}',
   },
   details: {
     title: 'Scale',

@@ -3,10 +3,9 @@ import type { Messages } from '../en';
 export const scales: Messages['scales'] = {
   title: 'Balances',
   settingsHint: 'Noms, numéros de série et étalonnage',
-  addByAddress: 'Ajouter une balance par adresse',
-  listWithoutAddress: 'Inscrire une balance sans wifi',
+  addByAddress: 'Ajouter par adresse',
+  listWithoutAddress: 'Ajouter sans wifi',
   readByEye: 'Lecture directe',
-  calibrationOverdue: 'Étalonnage échu',
   status: {
     found: 'Trouvée',
     connecting: 'Connexion…',
@@ -51,7 +50,7 @@ export const scales: Messages['scales'] = {
     lastSeen: 'Vue %{time}',
     needsProtocol: 'Touchez pour choisir son protocole',
     choosePoint: 'Sous quel point se trouve cette balance ?',
-    nowAt: 'actuellement : %{point}',
+    nowAt: 'sous %{point}',
     source: 'Origine de la masse',
     sources: {
       scale: 'Balance wifi',
@@ -68,6 +67,8 @@ export const scales: Messages['scales'] = {
     emptyHint:
       'Vérifiez que le wifi du téléphone est activé et que les balances sont allumées. Le réseau n’a pas besoin d’Internet.',
     enterManually: 'Saisir les masses à la main',
+    calibrationOverdue: '%{name} : étalonnage échu. Le rapport le mentionnera.',
+    updateCalibration: 'Mettre la date à jour',
     manualEntry: 'Saisie manuelle',
     manualEntryHint: 'Saisissez vous-même chaque masse',
     manualFootnote: 'Touchez un point pour préciser la balance sur laquelle vous le lisez.',
@@ -106,8 +107,9 @@ export const scales: Messages['scales'] = {
     protocol: 'Protocole',
     protocolWarning:
       'Consultez la notice de l’indicateur : les commandes d’un autre protocole peuvent le tarer ou le réinitialiser.',
+    defaultName: 'Balance %{number}',
     keep: 'Garder cette balance',
-    keepHint: 'Une balance peut être gardée dès qu’elle répond',
+    keepHint: 'Possible dès qu’une masse s’affiche',
   },
   list: {
     heading: 'Vos balances',

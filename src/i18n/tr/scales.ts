@@ -6,7 +6,6 @@ export const scales: Messages['scales'] = {
   addByAddress: 'Adresle terazi ekle',
   listWithoutAddress: 'Wifi’siz terazi ekle',
   readByEye: 'Göstergeden okunur',
-  calibrationOverdue: 'Kalibrasyon dolmuş',
   status: {
     found: 'Bulundu',
     connecting: 'Bağlanıyor…',
@@ -67,6 +66,8 @@ export const scales: Messages['scales'] = {
     emptyHint:
       'Telefonda wifi’nin ve terazilerin açık olduğunu kontrol edin. Ağda internet olması gerekmez.',
     enterManually: 'Ağırlıkları elle gir',
+    calibrationOverdue: '%{name}: kalibrasyon süresi dolmuş. Bu, raporda belirtilecek.',
+    updateCalibration: 'Tarihi güncelle',
     manualEntry: 'Elle giriş',
     manualEntryHint: 'Tüm ağırlıkları kendiniz girin',
     manualFootnote: 'Hangi teraziden okuduğunuzu belirtmek için bir noktaya dokunun.',
@@ -104,6 +105,7 @@ export const scales: Messages['scales'] = {
     protocol: 'Protokol',
     protocolWarning:
       'Göstergenin kılavuzuna bakın. Başka bir protokolün komutları göstergenin darasını alabilir veya onu sıfırlayabilir.',
+    defaultName: 'Terazi %{number}',
     keep: 'Bu teraziyi kaydet',
     keepHint: 'Terazi, ağırlık gösterdiğinde kaydedilebilir',
   },

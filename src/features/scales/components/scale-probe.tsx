@@ -47,7 +47,10 @@ export function ScaleProbe({ scaleId, protocol, onPickProtocol }: ScaleProbeProp
         </Text>
       </Card>
       {(protocol !== null || (isLost && hasConnected)) && (
-        <Section label={t('scales.add.protocol')} footnote={t('scales.add.protocolWarning')}>
+        <Section label={t('scales.add.protocol')}>
+          <Text variant="secondary" tone="warning">
+            {t('scales.add.protocolWarning')}
+          </Text>
           <RowGroup>
             {SCALE_PROTOCOLS.map((id) => (
               <Row

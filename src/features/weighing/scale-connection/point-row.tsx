@@ -5,7 +5,6 @@ import type { FigureFormat } from '@/domain/format-quantity';
 import { resolveText } from '@/domain/language';
 import type { Scale } from '@/domain/scale';
 import type { Reading } from '@/domain/weighing';
-import { CalibrationBadge } from '@/features/scales/components/calibration-badge';
 import { ScaleStatus } from '@/features/scales/components/scale-status';
 import { joinDetails } from '@/features/scales/known-scales';
 import { useTranslation } from '@/i18n/use-translation';
@@ -13,18 +12,11 @@ import { useTranslation } from '@/i18n/use-translation';
 interface PointRowProps {
   reading: Reading;
   scale: Scale | undefined;
-  performedAt: number;
   format: FigureFormat;
   onPress: () => void;
 }
 
-export function PointRow({
-  reading,
-  scale,
-  performedAt,
-  format,
-  onPress,
-}: PointRowProps): ReactElement {
+export function PointRow({ reading, scale, format, onPress }: PointRowProps): ReactElement {
   const { t, language } = useTranslation();
   const point = resolveText(reading.pointLabel, language);
   const isTyped = reading.source === 'manual';
@@ -53,14 +45,11 @@ export function PointRow({
         scale ? joinDetails(scale.name, scale.serialNumber) : t('scales.connection.noScaleNamed')
       }
       trailing={
-        <>
-          {scale && !isTyped ? (
-            <ScaleStatus scaleId={scale.id} format={format} />
-          ) : (
-            <Badge icon="keypad" label={t('scales.connection.typed')} />
-          )}
-          {scale && <CalibrationBadge scale={scale} time={performedAt} />}
-        </>
+        scale && !isTyped ? (
+          <ScaleStatus scaleId={scale.id} format={format} />
+        ) : (
+          <Badge icon="keypad" label={t('scales.connection.typed')} />
+        )
       }
       onPress={onPress}
     />

@@ -22,9 +22,11 @@ import { useTranslation } from '@/i18n/use-translation';
 
 import { StepScreen } from '../components/step-screen';
 import { WeighingLoader, type WeighingProps } from '../components/weighing-loader';
+import { useKeepAwakeWhileFocused } from '../use-keep-awake-while-focused';
 import { useWeighingFormat } from '../use-weighing-format';
 import { getStepRoute } from '../weighing-routes';
 import { AssignmentDialog } from './assignment-dialog';
+import { CalibrationNotices } from './calibration-notices';
 import { NoScalesNotice } from './no-scales-notice';
 import { OtherScalesSection } from './other-scales-section';
 import { PointRow } from './point-row';
@@ -55,6 +57,8 @@ function ScaleConnection({ weighing: storedWeighing }: WeighingProps): ReactElem
     ...wifiScaleIds.filter((id) => likelyIds.includes(id)),
     ...wifiScaleIds.filter((id) => !likelyIds.includes(id)),
   ]);
+
+  useKeepAwakeWhileFocused();
 
   async function startWeighing(): Promise<void> {
     await changeAssignment((draft) => setStep(applyFallback(draft), 'live'));
@@ -104,12 +108,12 @@ function ScaleConnection({ weighing: storedWeighing }: WeighingProps): ReactElem
               key={reading.id}
               reading={reading}
               scale={findReadingScale(reading, scales)}
-              performedAt={weighing.performedAt}
               format={format}
               onPress={() => setOpenReadingId(reading.id)}
             />
           ))}
         </RowGroup>
+        <CalibrationNotices weighing={weighing} scales={scales} />
       </Section>
       {!isManualEntry && (
         <OtherScalesSection

@@ -1,0 +1,101 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { listScales, saveScale } from '@/db/repositories/scales';
+import type { Scale } from '@/domain/scale';
+
+import { advanceTime, renderApp } from '../../../dev/testing/render-app';
+import { buildRememberedScale } from '../../../dev/testing/scales/scale-builders';
+
+function renderScaleList(scales: Scale[] = [buildRememberedScale(0)], url = '/settings/scales') {
+  return renderApp({
+    url,
+    prepare: ({ database }) => scales.forEach((scale) => saveScale(database, scale)),
+  });
+}
+
+const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(getButton(name));
+  await advanceTime(200);
+}
+
+function typeText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+test('opens from Settings, with an empty state', async () => {
+  await renderScaleList([], '/settings');
+  await pressButton(/Names, serial numbers and calibration/);
+  expect(screen.getByText('No scales yet')).toBeOnTheScreen();
+});
+
+test.each([
+  [null, /Calibration not recorded/],
+  ['2999-03-01', /Calibration due 1 Mar 2999/],
+  ['2020-03-01', /Calibration expired 1 Mar 2020/],
+])('shows the calibration date %s', async (calibrationDueOn, expected) => {
+  await renderScaleList([buildRememberedScale(0, { calibrationDueOn })]);
+  expect(getButton(/Platform A/)).toHaveTextContent(expected);
+});
+
+test('renames a scale and keeps its address and point', async () => {
+  const { database } = await renderScaleList();
+  await pressButton(/Platform A/);
+  typeText('Name', '  Nose pad ');
+  await pressButton('Save');
+  expect(getButton(/Nose pad/)).toBeOnTheScreen();
+  expect(listScales(database)).toMatchObject([
+    { id: '24-0117', name: 'Nose pad', lastHost: '192.0.2.11', lastPosition: 'nose' },
+  ]);
+});
+
+test('stores the calibration due date as the local day', async () => {
+  const { database } = await renderScaleList();
+  await pressButton(/Platform A/);
+  await pressButton(/^Calibration due/);
+  fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(2028, 2, 1, 23, 59));
+  await pressButton('Save');
+  expect(listScales(database)[0]?.calibrationDueOn).toBe('2028-03-01');
+});
+
+test('lists a scale without an address', async () => {
+  await renderScaleList([]);
+  await pressButton('List a scale without wifi');
+  typeText('Name', 'Beam scale');
+  typeText('Serial number', 'B-77');
+  await pressButton('Save');
+  expect(getButton(/Beam scale/)).toHaveTextContent(/B-77 · Read by eye/);
+});
+
+test.each([
+  [' ', 'This is required.'],
+  ['x'.repeat(121), 'Too long: use at most 120 characters.'],
+])('refuses the name %j', async (name, message) => {
+  const { database } = await renderScaleList();
+  await pressButton(/Platform A/);
+  typeText('Name', name);
+  await pressButton('Save');
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(listScales(database)[0]?.name).toBe('Platform A');
+});
+
+test('asks before leaving unsaved changes', async () => {
+  const { getPathname } = await renderScaleList();
+  await pressButton(/Platform A/);
+  typeText('Name', 'Nose pad');
+  await pressButton('Back');
+  expect(getButton('Discard')).toBeOnTheScreen();
+  expect(getPathname()).toBe('/settings/scales/details');
+});
+
+test.each([
+  ['Forget', 0],
+  ['Cancel', 1],
+])('answering %s to Forget leaves %d scales', async (answer, scaleCount) => {
+  const { database } = await renderScaleList();
+  await pressButton(/Platform A/);
+  await pressButton('Forget this scale');
+  await pressButton(answer);
+  expect(listScales(database)).toHaveLength(scaleCount);
+});
