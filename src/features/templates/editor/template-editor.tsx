@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useFieldArray, useFormState, type FieldErrors } from 'react-hook-form';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -6,6 +5,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   announceMessage,
   Button,
+  navigateBack,
   Notice,
   playHaptic,
   showToast,
@@ -41,11 +41,6 @@ interface TemplateEditorProps {
   /** The template being edited or duplicated. */
   original: Template | null;
   defaultValues: TemplateFormValues;
-}
-
-function closeEditor(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/templates');
 }
 
 export function TemplateEditor({
@@ -90,7 +85,7 @@ export function TemplateEditor({
     playHaptic('success');
     showToast(t('templates.actions.saved'));
     allowLeave();
-    closeEditor();
+    navigateBack();
   }
 
   function showErrors(fieldErrors: FieldErrors<TemplateFormValues>): void {
@@ -103,7 +98,6 @@ export function TemplateEditor({
   return (
     <StackScreen
       title={title}
-      onBack={closeEditor}
       scrollRef={scrollRef}
       stickyHeaderIndices={isDiagramPinned ? [DIAGRAM_CHILD_INDEX] : undefined}
       footerHint={Object.keys(errors).length > 0 ? t('templates.editor.hasErrors') : undefined}

@@ -34,7 +34,9 @@ export function useTemplateForm(
     shouldFocusError: false,
   });
   const { control, trigger } = form;
-  const values = useWatch({ control }) as TemplateFormValues;
+  // With `compute`, the result keeps its identity until a value changes. Without it every
+  // validation gives a new object, and the effect below would never stop.
+  const values = useWatch({ control, compute: (formValues: TemplateFormValues) => formValues });
   const { isSubmitted } = useFormState({ control });
 
   // react-hook-form revalidates only the changed field, and some rules span two.
