@@ -83,14 +83,19 @@ test.each(['=1+1', '+33 1', '-5', '@SUM(A1)', '\t=1', '=1\n2', '0042', '12-05', 
   },
 );
 
-test.each(['A & B "Air"', 'one, two; three', 'two\nlines', 'TC/İ%_1', '172S8001', '1234'])(
-  'keeps %j as typed',
-  async (remarks) => {
-    insertTestReport(database, { remarks });
+test.each([
+  'A & B "Air"',
+  'one, two; three',
+  'two\nlines',
+  'TC/İ%_1',
+  '172S8001',
+  '28-7916123',
+  '1234',
+])('keeps %j as typed', async (remarks) => {
+  insertTestReport(database, { remarks });
 
-    expect((await exportRows())[0].Remarks).toBe(remarks);
-  },
-);
+  expect((await exportRows())[0].Remarks).toBe(remarks);
+});
 
 test('writes every report once across batches, newest first', async () => {
   const reports = insertSampleData(database, { reportCount: 250 });
