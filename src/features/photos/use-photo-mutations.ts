@@ -19,7 +19,7 @@ export interface Picture {
 }
 
 /** The file is written before its row, so that no row ever refers to a missing file. */
-async function addPhoto(
+export async function addPhoto(
   database: Database,
   { files, createId }: Services,
   weighingId: string,
