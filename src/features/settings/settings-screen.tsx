@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { TabScreen } from '@/components/ui';
+import { BackupSection } from '@/features/backup/backup-section';
 import { useTranslation } from '@/i18n/use-translation';
 
 import { AboutFooter } from './components/about-footer';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
       <DisplaySection />
       <ScalesSection />
       <ReportSections />
+      <BackupSection />
       <AboutFooter />
     </TabScreen>
   );

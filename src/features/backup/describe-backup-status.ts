@@ -1,0 +1,25 @@
+import type { BackupStatus } from '@/db/repositories/backups';
+import type { Language } from '@/domain/language';
+import { getTranslator } from '@/i18n/translate';
+
+import { getCountParameters } from './format-amounts';
+
+interface StatusDescription {
+  text: string;
+  tone: 'warning' | 'success' | 'accent';
+}
+
+export function describeBackupStatus(
+  { lastBackupAt, newerReportCount }: BackupStatus,
+  language: Language,
+): StatusDescription {
+  const t = getTranslator(language);
+  const hasBackup = lastBackupAt !== null;
+  if (newerReportCount > 0) {
+    const key = hasBackup ? 'backup.status.newerReports' : 'backup.status.unprotectedReports';
+    return { text: t(key, getCountParameters(newerReportCount, language)), tone: 'warning' };
+  }
+  return hasBackup
+    ? { text: t('backup.status.upToDate'), tone: 'success' }
+    : { text: t('backup.status.noReports'), tone: 'accent' };
+}
