@@ -16,6 +16,11 @@ class BrowserFileStorage extends FakeFileStorage {
     return `${objectUrl}#${encodeURIComponent(path)}`;
   }
 
+  /** An object URL is bound to one content, whereas a phone's URI outlives a rewrite of its file. */
+  refreshUri(uri: string): string {
+    return this.getUri(this.getPath(uri));
+  }
+
   protected override getPath(uri: string): string {
     return decodeURIComponent(uri.slice(uri.indexOf('#') + 1));
   }
@@ -38,7 +43,7 @@ async function takeCacheFile(uri: string): Promise<Uint8Array> {
   return bytes;
 }
 
-export async function openBrowserFileStorage(): Promise<FakeFileStorage> {
+export async function openBrowserFileStorage(): Promise<BrowserFileStorage> {
   return new BrowserFileStorage({
     takeCacheFile,
     initialFiles: await fileStore.readAll(),

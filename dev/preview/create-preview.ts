@@ -1,3 +1,5 @@
+import { createElement } from 'react';
+
 import type { PickedDocument, Services } from '@/services/services';
 
 import { createCessnaScales } from '../fake-scales';
@@ -69,18 +71,19 @@ export async function createPreview(): Promise<PreviewHandle> {
       renderPdf,
       printPdf: async (uri) => {
         preview.printedFiles.push(files.readUri(uri));
-        window.open(uri);
+        window.open(files.refreshUri(uri));
       },
       shareFile: async (uri) => {
         const file = files.readUri(uri);
         preview.sharedFiles.push(file);
-        downloadFile(uri, file.name);
+        downloadFile(files.refreshUri(uri), file.name);
       },
       pickDocument,
       openSystemSettings: async () => {
         preview.systemSettingsOpenCount += 1;
       },
-      PdfViewer,
+      PdfViewer: (props) =>
+        createElement(PdfViewer, { ...props, uri: files.refreshUri(props.uri) }),
       DatePicker,
     },
   };
