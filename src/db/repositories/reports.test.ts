@@ -1,0 +1,105 @@
+import { createTestDatabase } from '../../../dev/testing/create-test-database';
+import { insertTestReport } from '../../../dev/testing/insert-test-report';
+import { buildCorrection } from '../../../dev/testing/weighing-builders';
+import type { Database } from '../database';
+import { corrections, photos, readings, reports, results, weighings } from '../schema';
+import {
+  deleteReportRows,
+  findPreviousReport,
+  findRelatedReports,
+  findReport,
+  getLastReportSequence,
+  raiseReportCounter,
+} from './reports';
+
+let database: Database;
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+
+describe('findReport', () => {
+  test('reads back the whole record', () => {
+    const savedReport = insertTestReport(database, { corrections: [buildCorrection()] });
+    expect(findReport(database, savedReport.report.id)).toEqual(savedReport);
+  });
+
+  test('returns null for an unknown id', () => {
+    expect(findReport(database, 'unknown')).toBeNull();
+  });
+});
+
+describe('findPreviousReport', () => {
+  test('finds the latest earlier weighing, whatever the order of saving', () => {
+    const expected = insertTestReport(database, { performedAt: 2000 });
+    insertTestReport(database, { performedAt: 1000 });
+    insertTestReport(database, { performedAt: 4000 });
+    expect(findPreviousReport(database, { registration: 'F-GXYZ', performedAt: 3000 })).toEqual(
+      expected,
+    );
+  });
+
+  test('matches a registration typed another way', () => {
+    const expected = insertTestReport(database, { performedAt: 1000 });
+    expect(findPreviousReport(database, { registration: 'F GXYZ', performedAt: 2000 })).toEqual(
+      expected,
+    );
+  });
+
+  test('ignores other aircraft', () => {
+    insertTestReport(database, { performedAt: 1000 });
+    expect(findPreviousReport(database, { registration: 'F-GXY', performedAt: 2000 })).toBeNull();
+  });
+});
+
+describe('findRelatedReports', () => {
+  test('links a superseded report and its successor both ways', () => {
+    const older = insertTestReport(database);
+    const newer = insertTestReport(database, { supersedes: older });
+    expect(findRelatedReports(database, newer.report).superseded?.id).toBe(older.report.id);
+    expect(findRelatedReports(database, older.report).supersededBy).toMatchObject([
+      { id: newer.report.id },
+    ]);
+  });
+
+  test('no longer marks a report once its successor is deleted', () => {
+    const older = insertTestReport(database);
+    deleteReportRows(database, insertTestReport(database, { supersedes: older }).report.id);
+    expect(findRelatedReports(database, older.report).supersededBy).toEqual([]);
+  });
+
+  test('lists only the other reports that have the same number', () => {
+    const { report } = insertTestReport(database, { number: '2027-001' });
+    const other = insertTestReport(database, { number: '2027-001' });
+    insertTestReport(database, { number: '2027-002' });
+    expect(findRelatedReports(database, report).sameNumber).toMatchObject([
+      { id: other.report.id },
+    ]);
+  });
+});
+
+describe('deleteReportRows', () => {
+  test('leaves no row of the report', () => {
+    const { report } = insertTestReport(database, {
+      corrections: [buildCorrection()],
+      photos: [{ id: 'a', fileUri: 'photos/a.jpg', takenAt: 0 }],
+    });
+    deleteReportRows(database, report.id);
+    for (const table of [reports, results, weighings, readings, corrections, photos]) {
+      expect(database.select().from(table).all()).toEqual([]);
+    }
+  });
+
+  test('does not change the report that superseded it', () => {
+    const older = insertTestReport(database);
+    const newer = insertTestReport(database, { supersedes: older });
+    deleteReportRows(database, older.report.id);
+    expect(findReport(database, newer.report.id)).toEqual(newer);
+  });
+});
+
+test('a year’s counter never decreases', () => {
+  raiseReportCounter(database, 2027, 5);
+  raiseReportCounter(database, 2027, 3);
+  expect(getLastReportSequence(database, 2027)).toBe(5);
+});
