@@ -9,7 +9,7 @@ import { rebuildPdf } from './rebuild-pdf';
 import { isPdfFile } from './write-report-pdf';
 
 export interface PdfFile {
-  uri: string;
+  path: string;
   /** `unreadable` is a file that exists but that the viewer could not open. */
   status: 'ready' | 'rebuilding' | 'rebuildFailed' | 'unreadable';
   rebuildError: Error | null;
@@ -35,7 +35,7 @@ export function usePdfFile({ id, pdfUri }: Report): PdfFile {
   }, [status, mutate]);
 
   return {
-    uri: services.files.getUri(pdfUri),
+    path: pdfUri,
     status,
     rebuildError: error,
     startRebuild: () => setStatus('rebuilding'),

@@ -12,7 +12,7 @@ export const reports = {
   open: 'Open %{name} of %{date}',
   supersededBy: {
     title: 'Superseded by No. %{number}',
-    message: 'This aircraft has been weighed since. Load it by the newer report.',
+    message: 'This aircraft has been weighed since. Use the newer report for loading.',
   },
   supersedes: { title: 'Supersedes No. %{number}', notStored: 'no longer on this phone' },
   sameNumber: {

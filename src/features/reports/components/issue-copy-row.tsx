@@ -32,8 +32,7 @@ export function IssueCopyRow({ savedReport, unitSystem }: IssueCopyRowProps): Re
   ): Promise<void> {
     // iOS presents no sheet over a modal, so the dialog closes before the render.
     setIsDialogOpen(false);
-    const path = await writeCopy(presentation);
-    await sendPdf(services.files.getUri(path), destination);
+    await sendPdf(await writeCopy(presentation), destination);
   }
 
   return (

@@ -18,13 +18,13 @@ export function PdfActions({ pdfFile }: { pdfFile: PdfFile }): ReactElement {
         icon="print-outline"
         label={t('reports.print')}
         isDisabled={isDisabled}
-        onPress={() => sendPdf(pdfFile.uri, 'print')}
+        onPress={() => sendPdf(pdfFile.path, 'print')}
       />
       <Button
         icon="share-outline"
         label={t('reports.share')}
         isDisabled={isDisabled}
-        onPress={() => sendPdf(pdfFile.uri, 'share')}
+        onPress={() => sendPdf(pdfFile.path, 'share')}
       />
     </ButtonRow>
   );

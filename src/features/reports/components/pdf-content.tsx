@@ -9,10 +9,9 @@ import type { PdfFile } from '../use-pdf-file';
 /** The PDF in the viewer, or the reason why it cannot be shown yet. */
 export function PdfContent({ pdfFile }: { pdfFile: PdfFile }): ReactElement {
   const { t } = useTranslation();
-  const { PdfViewer } = useServices();
   switch (pdfFile.status) {
     case 'ready':
-      return <PdfViewer uri={pdfFile.uri} onError={pdfFile.markUnreadable} />;
+      return <StoredPdfViewer pdfFile={pdfFile} />;
     case 'rebuilding':
       return (
         <EmptyState
@@ -46,4 +45,9 @@ export function PdfContent({ pdfFile }: { pdfFile: PdfFile }): ReactElement {
         />
       );
   }
+}
+
+function StoredPdfViewer({ pdfFile }: { pdfFile: PdfFile }): ReactElement {
+  const { PdfViewer, files } = useServices();
+  return <PdfViewer uri={files.getUri(pdfFile.path)} onError={pdfFile.markUnreadable} />;
 }

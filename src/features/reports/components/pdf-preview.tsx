@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Section, Text } from '@/components/ui';
 import { LANGUAGE_NAMES } from '@/domain/language';
 import type { Report } from '@/domain/report';
+import { getUnitSymbol } from '@/domain/units';
 import { useTranslation } from '@/i18n/use-translation';
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, useTheme } from '@/theme';
 
 import type { PdfFile } from '../use-pdf-file';
 import { PdfContent } from './pdf-content';
@@ -19,8 +20,10 @@ interface PdfPreviewProps {
 /** The top of the first page. It takes no gestures, so the screen scrolls over it. */
 export function PdfPreview({ report, pdfFile }: PdfPreviewProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { language, unitSystem } = report.printedDetails.presentation;
-  const presentationText = `${LANGUAGE_NAMES[language]} · ${t(`common.unitSystem.${unitSystem}`)}`;
+  const units = [getUnitSymbol('weight', unitSystem), getUnitSymbol('length', unitSystem)];
+  const presentationText = `${LANGUAGE_NAMES[language]} · ${units.join(', ')}`;
   const openPdf = (): void =>
     router.push({ pathname: '/reports/[id]/pdf', params: { id: report.id } });
 
@@ -31,7 +34,7 @@ export function PdfPreview({ report, pdfFile }: PdfPreviewProps): ReactElement {
           <View aria-hidden style={styles.page}>
             <PdfContent pdfFile={pdfFile} />
           </View>
-          <View style={styles.caption}>
+          <View style={[styles.caption, { borderTopColor: colors.border }]}>
             <Icon name="expand-outline" size={18} tone="accent" />
             <Text variant="bodyStrong" tone="accent" style={styles.captionText}>
               {t('reports.pdf.open')}
@@ -57,6 +60,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.field,
     padding: spacing.sm,
+    borderTopWidth: 1,
   },
   captionText: { flexShrink: 1 },
 });

@@ -10,7 +10,7 @@ import { useTranslation } from '@/i18n/use-translation';
 export function ReportIdentity({ savedReport }: { savedReport: SavedReport }): ReactElement {
   const { t, language } = useTranslation();
   const { number, printedDetails } = savedReport.report;
-  const date = formatDate(parseISO(printedDetails.performedAtLocal), 'shortDateTime', language);
+  const date = formatDate(parseISO(printedDetails.performedAtLocal), 'shortDate', language);
   return (
     <RowGroup>
       <Row

@@ -135,6 +135,9 @@ export const CG_DRAWING_STYLE = html`<style>
     overflow: hidden;
     text-overflow: ellipsis;
   }
+  .limit-label {
+    color: var(--success);
+  }
   .cg-label {
     font-weight: 700;
     color: var(--ink);
