@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestDatabase } from '../../../dev/testing/create-test-database';
+import { createTestServices } from '../../../dev/testing/create-test-services';
+import { pressControl } from '../../../dev/testing/open-weighing';
+import { renderApp, startApp } from '../../../dev/testing/render-app';
+
+it('shows an error when the database does not open, and starts on Retry', async () => {
+  const services = await createTestServices();
+  jest.spyOn(services, 'openDatabase').mockRejectedValueOnce(new Error('disk I/O error'));
+  await startApp(services);
+  expect(screen.getByText('Aplomb could not start')).toBeOnTheScreen();
+
+  await pressControl('Retry');
+  expect(screen.getByRole('button', { name: 'New weighing' })).toBeOnTheScreen();
+});
+
+it('asks for an app update when the database is from a newer version', async () => {
+  const services = await createTestServices();
+  await createTestDatabase(services);
+  services.sqliteClient.execSync('UPDATE __drizzle_migrations SET created_at = created_at + 1');
+  await startApp(services);
+  expect(screen.getByText(/saved by a newer version of Aplomb/)).toBeOnTheScreen();
+});
+
+it('leads from an unknown link to Home', async () => {
+  const app = await renderApp({ url: '/no-such-page' });
+  await pressControl('Go to Home');
+  expect(app.getPathname()).toBe('/');
+});

@@ -1,0 +1,125 @@
+import { screen } from '@testing-library/react-native';
+
+import { openWeighing, pressControl, replaceText } from '../../../../dev/testing/open-weighing';
+import { buildCapturedWeighing, buildCorrection, buildTemplate } from '../../../../dev/testing/weighing-builders';
+
+const template = buildTemplate(
+  { unitSystem: 'imperial', maxTakeoffWeight: 2550, usableFuelArm: 48, usableFuelVolume: 53, unusableFuelWeight: 18, unusableFuelArm: 46 },
+  [-6.8, 58.2, 58.2],
+);
+
+const open = (route, overrides) => openWeighing(buildCapturedWeighing(template, [512, 731.5, 733], overrides), { route });
+
+describe('proposals on Result', () => {
+  it('leave full tanks "As weighed", with no useful load, until one is applied', async () => {
+    await open('result', { fuelState: 'full' });
+    expect(screen.getByText('AS WEIGHED')).toBeOnTheScreen();
+    expect(screen.queryByText('USEFUL LOAD')).not.toBeOnTheScreen();
+  });
+
+  it('give the empty weight and useful load once the fuel type is chosen', async () => {
+    await open('result', { fuelState: 'full' });
+    await pressControl('Avgas');
+    expect(screen.getByText('EMPTY WEIGHT')).toBeOnTheScreen();
+    for (const figure of ['1,658.5 lb', '40.09 in', '891.5 lb']) expect(screen.getByText(figure)).toBeOnTheScreen();
+  });
+
+  it('add the unusable fuel to drained tanks', async () => {
+    await open('result', { fuelState: 'drained' });
+    await pressControl('Add it');
+    expect(screen.getByText('1,994.5 lb')).toBeOnTheScreen();
+  });
+
+  it('leave the volume of partial fuel blank', async () => {
+    await open('result', { fuelState: 'partial' });
+    await pressControl('Enter the figures');
+    expect(screen.getByLabelText('Volume')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Arm')).toHaveDisplayValue('48');
+  });
+});
+
+describe('the list', () => {
+  it('names a fuel removal that a changed fuel state leaves over', async () => {
+    await open('corrections', { fuelState: 'full', corrections: [buildCorrection({ kind: 'usableFuel' })] });
+    await pressControl('Unusable only', 'radio');
+    expect(screen.getByText('CORRECTED WEIGHT')).toBeOnTheScreen();
+    expect(screen.getByText('“Removed: usable fuel” does not match the fuel state (Unusable only).')).toBeOnTheScreen();
+  });
+
+  it('takes no more than 30 corrections', async () => {
+    await open('corrections', { corrections: Array.from({ length: 30 }, () => buildCorrection()) });
+    expect(screen.getByRole('button', { name: 'Add a correction' })).toBeDisabled();
+    expect(screen.getByText('A weighing holds at most 30 corrections.')).toBeOnTheScreen();
+  });
+
+  it('deletes a correction after confirmation', async () => {
+    const app = await open('corrections', { corrections: [buildCorrection({ label: 'Tow bar' })] });
+    await pressControl(/Removed: Tow bar/);
+    await pressControl('Delete');
+    await pressControl('Delete');
+    expect(app.getStored().corrections).toEqual([]);
+  });
+});
+
+describe('the form', () => {
+  async function saveItem(weight) {
+    await replaceText('Description', 'Tow bar');
+    await replaceText('Weight', weight);
+    await replaceText('Arm', '95');
+    await pressControl('Save');
+  }
+
+  it('stores an item', async () => {
+    const app = await open('correction');
+    await pressControl('Add', 'radio');
+    await saveItem('6');
+    expect(app.getStored().corrections).toMatchObject([{ kind: 'item', action: 'add', label: 'Tow bar', arm: 95, amount: { weight: 6 } }]);
+  });
+
+  it.each([
+    ['1976.5', 'This would leave the aircraft with no weight.'],
+    ['-6', 'Enter more than 0. Remove or Add sets the sign.'],
+    ['', 'This is required.'],
+  ])('refuses to remove %p and stores nothing', async (weight, message) => {
+    const app = await open('correction');
+    await saveItem(weight);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(app.getStored().corrections).toEqual([]);
+  });
+
+  it('has no default fuel type', async () => {
+    await open('correction?kind=usableFuel', { fuelState: 'full' });
+    await pressControl('Save');
+    expect(screen.getByText('Choose the fuel type.')).toBeOnTheScreen();
+  });
+
+  it('stores an edited density', async () => {
+    const app = await open('correction?kind=usableFuel', { fuelState: 'full' });
+    await pressControl('Avgas', 'radio');
+    await replaceText('Density', '5.9');
+    await pressControl('Save');
+    expect(app.getStored().corrections[0].amount).toEqual({ type: 'volume', volume: 53, density: 5.9 });
+  });
+
+  it('refuses a density typed in the other units', async () => {
+    await open('correction?kind=usableFuel', { fuelState: 'full' });
+    await pressControl('Avgas', 'radio');
+    await replaceText('Density', '0.72');
+    await pressControl('Save');
+    expect(screen.getByText(/Enter a density between 4\.2 lb\/gal and 12\.5 lb\/gal/)).toBeOnTheScreen();
+  });
+
+  it('does not carry a fuel density over to oil', async () => {
+    await open('correction?kind=usableFuel', { fuelState: 'full' });
+    await pressControl('Avgas', 'radio');
+    await pressControl('Oil', 'radio');
+    expect(screen.getByLabelText('Density')).toHaveDisplayValue('7.5');
+  });
+
+  it('asks before typed text is lost', async () => {
+    await open('correction');
+    await replaceText('Description', 'Tow bar');
+    await pressControl('Back');
+    expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+});
