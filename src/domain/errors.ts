@@ -4,3 +4,11 @@ export class StorageFullError extends Error {
     this.name = 'StorageFullError';
   }
 }
+
+/** The weighing was discarded, reopened or changed after Save and before the report was stored. */
+export class WeighingChangedError extends Error {
+  constructor(weighingId: string) {
+    super(`Weighing ${weighingId} changed while its report was being saved`);
+    this.name = 'WeighingChangedError';
+  }
+}

@@ -1,6 +1,6 @@
 import Toast from 'react-native-toast-message';
 
-import { StorageFullError } from '@/domain/errors';
+import { StorageFullError, WeighingChangedError } from '@/domain/errors';
 import { getTranslator, type Translate } from '@/i18n/translate';
 import { useSettings } from '@/store/settings';
 
@@ -24,6 +24,7 @@ export function showToast(message: string, tone: ToastTone = 'success'): void {
 
 /** The user's wording for a failed action. */
 export function getErrorMessage(error: unknown, t: Translate): string {
+  if (error instanceof WeighingChangedError) return t('reports.weighingChanged');
   return t(error instanceof StorageFullError ? 'common.storageFull' : 'common.actionFailed');
 }
 

@@ -4,7 +4,7 @@ import {
   findWeighing,
   updateWeighing,
 } from '@/db/repositories/weighings';
-import { StorageFullError } from '@/domain/errors';
+import { StorageFullError, WeighingChangedError } from '@/domain/errors';
 import { beginEditing } from '@/domain/weighing-transitions';
 
 import { writeCacheFile } from '../../../dev/testing/cache-directory';
@@ -17,7 +17,7 @@ import {
 import { buildCorrection } from '../../../dev/testing/weighing-builders';
 import { deleteReport } from './delete-report';
 import { RENDER_TIMEOUT_MS } from './render-queue';
-import { saveReport, WeighingChangedError } from './save-report';
+import { saveReport } from './save-report';
 
 let context: TestReportContext;
 

@@ -10,6 +10,7 @@ import {
 } from '@/db/repositories/reports';
 import { listScales } from '@/db/repositories/scales';
 import { deleteUnfinishedWeighing, findWeighing } from '@/db/repositories/weighings';
+import { WeighingChangedError } from '@/domain/errors';
 import { formatReportNumber, type Report, type SavedReport } from '@/domain/report';
 
 import { createSavedReport } from './create-saved-report';
@@ -17,14 +18,6 @@ import { enqueueRenderJob } from './render-queue';
 import type { ReportContext } from './report-context';
 import { getReportDirectory } from './report-paths';
 import { writeReportPdf } from './write-report-pdf';
-
-/** The weighing was discarded, reopened or changed after Save and before the report was stored. */
-export class WeighingChangedError extends Error {
-  constructor(weighingId: string) {
-    super(`Weighing ${weighingId} changed while its report was being saved`);
-    this.name = 'WeighingChangedError';
-  }
-}
 
 interface PendingReport {
   savedReport: SavedReport;

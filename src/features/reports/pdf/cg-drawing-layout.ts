@@ -29,7 +29,7 @@ interface Label extends LabelBox {
 export type PlacedLabel = Label & LabelPlacement;
 
 /** Every x coordinate of the drawing, in points. Each mark has one label. */
-export interface CgDrawingLayout {
+interface CgDrawingLayout {
   labelsAbove: PlacedLabel[];
   labelsBelow: PlacedLabel[];
 }
