@@ -1,3 +1,7 @@
+import type { Database } from '@/db/database';
+import { saveBrand } from '@/db/repositories/brands';
+import { findTemplate, saveTemplate } from '@/db/repositories/templates';
+import { insertWeighing } from '@/db/repositories/weighings';
 import type { SavedReport } from '@/domain/report';
 import type { Scale } from '@/domain/scale';
 import { createDefaultSettings, type Settings } from '@/domain/settings';
@@ -50,4 +54,18 @@ export function buildSavedReport(
     previousReport: null,
     ...inputs,
   });
+}
+
+/** Stores the template of a built weighing, unless it is stored already. */
+export function storeTemplateOf(database: Database, { templateSnapshot }: Weighing): void {
+  const { id, brandId, brandName } = templateSnapshot;
+  if (findTemplate(database, id) !== null) return;
+  saveBrand(database, { id: brandId, name: brandName, isPredefined: false, updatedAt: 0 });
+  saveTemplate(database, templateSnapshot);
+}
+
+export function storeWeighing(database: Database, weighing = buildCapturedWeighing()): Weighing {
+  storeTemplateOf(database, weighing);
+  insertWeighing(database, weighing);
+  return weighing;
 }

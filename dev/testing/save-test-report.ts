@@ -1,5 +1,4 @@
 import { findReport } from '@/db/repositories/reports';
-import { insertWeighing } from '@/db/repositories/weighings';
 import type { SavedReport } from '@/domain/report';
 import type { Settings } from '@/domain/settings';
 import type { Weighing } from '@/domain/weighing';
@@ -8,8 +7,7 @@ import { saveReport } from '@/features/reports/save-report';
 
 import { createTestDatabase } from './create-test-database';
 import { createTestServices, type TestServices } from './create-test-services';
-import { insertTestTemplate } from './insert-test-report';
-import { buildSettings } from './report-builders';
+import { buildSettings, storeWeighing } from './report-builders';
 import { buildCapturedWeighing } from './weighing-builders';
 
 export interface TestReportContext extends ReportContext {
@@ -29,8 +27,7 @@ export function insertTestWeighing(
   overrides: Partial<Weighing> = {},
 ): Weighing {
   const weighing = buildCapturedWeighing(overrides.templateSnapshot, undefined, overrides);
-  insertTestTemplate(database, weighing.templateSnapshot);
-  insertWeighing(database, weighing);
+  storeWeighing(database, weighing);
   for (const { id, fileUri } of weighing.photos) services.files.putFile(fileUri, Buffer.from(id));
   return weighing;
 }
