@@ -4,9 +4,10 @@ import { subDays } from 'date-fns/subDays';
 
 import { runTransaction, type Database } from '@/db/database';
 import { saveBrand } from '@/db/repositories/brands';
-import { getLastReportSequence, insertReport, raiseReportCounter } from '@/db/repositories/reports';
+import { getLastReportSequence, raiseReportCounter } from '@/db/repositories/reports';
 import { saveScale } from '@/db/repositories/scales';
 import { saveTemplate } from '@/db/repositories/templates';
+import { prepareBatchInsert } from '@/db/repositories/weighing-batch-insert';
 import { formatReportNumber, type SavedReport } from '@/domain/report';
 
 import { createRandom, type Random } from './random';
@@ -64,9 +65,9 @@ export function insertSampleData(database: Database, options: SampleDataOptions)
       });
       lastSequences.set(year, sequence);
       latestReports.set(aircraft.registration, savedReport);
-      insertReport(transaction, savedReport);
       return savedReport;
     });
+    prepareBatchInsert(transaction)({ reports: savedReports, unfinishedWeighings: [] });
     for (const [year, sequence] of lastSequences) raiseReportCounter(transaction, year, sequence);
     return savedReports;
   });

@@ -2,15 +2,10 @@ import { act, fireEvent, screen, userEvent, within } from '@testing-library/reac
 import { subYears } from 'date-fns/subYears';
 import { router } from 'expo-router';
 
-import { insertWeighing } from '@/db/repositories/weighings';
-
-import { insertTestReport, insertTestTemplate } from '../../../dev/testing/insert-test-report';
+import { insertTestReport } from '../../../dev/testing/insert-test-report';
 import { advanceTime, renderApp } from '../../../dev/testing/render-app';
-import {
-  buildCapturedWeighing,
-  buildCorrection,
-  buildTemplate,
-} from '../../../dev/testing/weighing-builders';
+import { insertTestWeighing } from '../../../dev/testing/save-test-report';
+import { buildCorrection, buildTemplate } from '../../../dev/testing/weighing-builders';
 import { HISTORY_PAGE_SIZE } from './use-report-pages';
 
 const getTime = (localDateTime) => new Date(localDateTime).getTime();
@@ -128,10 +123,8 @@ test('a deleted report is gone on the way back to the list', async () => {
 });
 
 test('a saved report appears in a list that is already open', async () => {
-  const { database } = await renderThreeReports();
-  const weighing = { ...buildCapturedWeighing(), registration: 'N123AB' };
-  insertTestTemplate(database, weighing.templateSnapshot);
-  insertWeighing(database, weighing);
+  const app = await renderThreeReports();
+  const weighing = insertTestWeighing(app, { registration: 'N123AB' });
   act(() => router.push(`/weighing/${weighing.id}/result`));
 
   await pressButton('Save report');
