@@ -1,6 +1,6 @@
 import { getArmsOrigin, type ArmsOrigin } from './arms';
 import { calculateBalance, calculateMoment, type Balance, type Load } from './balance';
-import { findFluidMismatches, getCorrectionLoad, type FluidMismatches } from './corrections';
+import { getCorrectionLoad } from './corrections';
 import {
   formatFactor,
   formatHeadlineWeight,
@@ -60,7 +60,6 @@ export interface ReportModel extends KeyFigures {
   maxTakeoffWeight: Figure | null;
   armsOrigin: ArmsOrigin;
   hasManualValues: boolean;
-  fluidMismatches: FluidMismatches;
 }
 
 export function formatKeyFigures(
@@ -143,7 +142,6 @@ export function buildReportModel(
       maxTakeoffWeight === null ? null : formatHeadlineWeight(maxTakeoffWeight, format),
     armsOrigin: getArmsOrigin(weighing),
     hasManualValues: hasManualValues(weighing),
-    fluidMismatches: findFluidMismatches(weighing),
   };
 }
 
