@@ -64,14 +64,16 @@ export function BackupScreen(): ReactElement {
           </RowGroup>
         </Section>
       )}
-      <RowGroup>
-        <Row
-          icon="download"
-          title={t('backup.restore.row')}
-          subtitle={t('backup.restore.rowHint')}
-          onPress={() => router.push('/settings/restore')}
-        />
-      </RowGroup>
+      <Section label={t('backup.restore.title')}>
+        <RowGroup>
+          <Row
+            icon="download"
+            title={t('backup.restore.row')}
+            subtitle={t('backup.restore.rowHint')}
+            onPress={() => router.push('/settings/restore')}
+          />
+        </RowGroup>
+      </Section>
     </StackScreen>
   );
 }

@@ -12,7 +12,7 @@ import { useBackupStatus } from './use-backup';
 export function BackupSection(): ReactElement {
   const { t, language } = useTranslation();
   const status = useBackupStatus();
-  const { text, tone } = describeBackupStatus(status, language);
+  const { text, tone, icon } = describeBackupStatus(status, language);
   const dateText =
     status.lastBackupAt === null
       ? t('backup.status.none')
@@ -21,7 +21,7 @@ export function BackupSection(): ReactElement {
     <Section label={t('backup.section')}>
       <RowGroup>
         <Row
-          icon="shield-checkmark"
+          icon={icon}
           iconTone={tone}
           title={t('backup.title')}
           subtitle={`${dateText}\n${text}`}

@@ -7,6 +7,7 @@ import { getCountParameters } from './format-amounts';
 interface StatusDescription {
   text: string;
   tone: 'warning' | 'success' | 'accent';
+  icon: 'shield-checkmark' | 'shield-half';
 }
 
 export function describeBackupStatus(
@@ -17,9 +18,13 @@ export function describeBackupStatus(
   const hasBackup = lastBackupAt !== null;
   if (newerReportCount > 0) {
     const key = hasBackup ? 'backup.status.newerReports' : 'backup.status.unprotectedReports';
-    return { text: t(key, getCountParameters(newerReportCount, language)), tone: 'warning' };
+    return {
+      text: t(key, getCountParameters(newerReportCount, language)),
+      tone: 'warning',
+      icon: 'shield-half',
+    };
   }
   return hasBackup
-    ? { text: t('backup.status.upToDate'), tone: 'success' }
-    : { text: t('backup.status.noReports'), tone: 'accent' };
+    ? { text: t('backup.status.upToDate'), tone: 'success', icon: 'shield-checkmark' }
+    : { text: t('backup.status.noReports'), tone: 'accent', icon: 'shield-half' };
 }

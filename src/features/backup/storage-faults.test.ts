@@ -178,7 +178,8 @@ describe.each(CASES)('%s with each %s failing in turn', (operationName, faultNam
       return snapshotStorage(installation);
     }
 
-    for await (const _error of failEachWrite(operationName, faultName, installation)) {
+    for await (const error of failEachWrite(operationName, faultName, installation)) {
+      expect(error.message).toMatch(/^(Storage is full|Unable to|Render failed|PDF render timed)/);
       expect(await restartAndSnapshot()).toEqual(initialSnapshot);
     }
 

@@ -2,7 +2,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
 
 import { useTranslation } from '@/i18n/use-translation';
-import { confirmAction } from '@/store/dialog';
+import { confirmAction, useDialogStore } from '@/store/dialog';
 
 import type { TaskOptions } from './task';
 
@@ -44,7 +44,11 @@ export function useCancellableTask(): CancellableTask {
     controllerRef.current = controller;
     setTaskState({ kind, fraction: 0, isCancelling: false });
     const onProgress = (fraction: number): void => updateTaskState({ fraction });
-    return run({ signal: controller.signal, onProgress }).finally(() => setTaskState(null));
+    return run({ signal: controller.signal, onProgress }).finally(() => {
+      setTaskState(null);
+      // There is no longer anything to stop.
+      useDialogStore.getState().dialog?.close(null);
+    });
   }
 
   function cancelTask(): void {

@@ -46,7 +46,7 @@ export const backup: Messages['backup'] = {
     share: 'Partager la partie %{partNumber} sur %{partCount}',
     shareAgain: 'Partager à nouveau',
     notShared: 'Pas encore partagée',
-    splitTitle: 'Cette sauvegarde compte %{partCount} parties',
+    splitTitle: 'Cette sauvegarde compte %{partCount}\u00A0parties',
     splitMessage:
       'Chacune fait au plus %{size} et se restaure seule. Attendez qu’une partie soit arrivée avant de partager la suivante.',
     madeTitle: 'Sauvegarde créée',

@@ -1,7 +1,7 @@
 import type { Messages } from '../en';
 
 export const backup: Messages['backup'] = {
-  title: 'Yedekleme ve geri yükleme',
+  title: 'Yedek ve geri yükleme',
   section: 'Kayıtlarınız',
   start: 'Şimdi yedekle',
   failed: 'Yedek alınamadı',

@@ -12,18 +12,13 @@ import { HeadlineCard } from './headline-card';
 export function StatusCard(): ReactElement {
   const { t, language } = useTranslation();
   const status = useBackupStatus();
-  const { text, tone } = describeBackupStatus(status, language);
+  const { text, tone, icon } = describeBackupStatus(status, language);
   const headline =
     status.lastBackupAt === null
       ? t('backup.status.none')
       : formatDate(status.lastBackupAt, 'shortDateTime', language);
   return (
-    <HeadlineCard
-      icon="shield-checkmark"
-      tone={tone}
-      label={t('backup.status.label')}
-      headline={headline}
-    >
+    <HeadlineCard icon={icon} tone={tone} label={t('backup.status.label')} headline={headline}>
       <Badge label={text} tone={tone} style={styles.badge} />
       <Text variant="secondary" tone="secondary">
         {t('backup.status.advice')}

@@ -58,6 +58,14 @@ export function SummaryScreen({
           {[summary.companyName, fileName].filter(Boolean).join('\n')}
         </Text>
       </HeadlineCard>
+      <RowGroup>
+        <SwitchRow
+          title={t('backup.summary.settings')}
+          subtitle={t('backup.summary.settingsHint')}
+          value={includesSettings}
+          onChange={onIncludesSettingsChange}
+        />
+      </RowGroup>
       {partCount > 1 && (
         <Notice
           title={t('backup.parts.part', { partNumber, partCount })}
@@ -84,14 +92,6 @@ export function SummaryScreen({
           <CountRow kind="templates" count={summary.userTemplateCount} />
           <CountRow kind="scales" count={summary.scaleCount} />
           <CountRow kind="files" count={summary.fileCount} />
-        </RowGroup>
-        <RowGroup>
-          <SwitchRow
-            title={t('backup.summary.settings')}
-            subtitle={t('backup.summary.settingsHint')}
-            value={includesSettings}
-            onChange={onIncludesSettingsChange}
-          />
         </RowGroup>
       </Section>
     </StackScreen>

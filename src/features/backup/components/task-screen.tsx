@@ -22,18 +22,7 @@ export function TaskScreen({ title, taskState, onCancel }: TaskScreenProps): Rea
   const isCommitting = kind === 'restore' && fraction === 1;
   const label = t(`backup.task.${isCancelling ? 'cancel' : isCommitting ? 'commit' : kind}`);
   return (
-    <StackScreen
-      title={title}
-      footerHint={t('backup.task.keepOpen')}
-      footer={
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          isLoading={isCancelling || isCommitting}
-          onPress={onCancel}
-        />
-      }
-    >
+    <StackScreen title={title}>
       <View style={styles.content}>
         <IconSquare name="archive" size={64} />
         <Text variant="headlineFigure">
@@ -45,6 +34,18 @@ export function TaskScreen({ title, taskState, onCancel }: TaskScreenProps): Rea
         <Text aria-live="polite" tone="secondary" align="center">
           {label}
         </Text>
+        {/* In the footer, it would take the second press of a double tap on the action. */}
+        <Button
+          variant="secondary"
+          size="compact"
+          label={t('common.cancel')}
+          isLoading={isCancelling || isCommitting}
+          style={styles.cancel}
+          onPress={onCancel}
+        />
+        <Text variant="secondary" tone="tertiary" align="center">
+          {t('backup.task.keepOpen')}
+        </Text>
       </View>
     </StackScreen>
   );
@@ -52,5 +53,6 @@ export function TaskScreen({ title, taskState, onCancel }: TaskScreenProps): Rea
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+  cancel: { minWidth: 160, marginTop: spacing.lg },
   bar: { alignSelf: 'stretch', paddingHorizontal: spacing.xl },
 });
