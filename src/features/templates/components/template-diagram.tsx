@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Text } from '@/components/ui';
 import type { FigureFormat } from '@/domain/format-quantity';
@@ -27,8 +27,9 @@ function Caption({ children }: { children: string }): ReactElement {
 /** The datum, points, chord and limits to scale, so that a wrong sign or digit shows. */
 export function TemplateDiagram({ figures, format }: TemplateDiagramProps): ReactElement {
   const { t } = useTranslation();
+  const { width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState<number | null>(null);
-  const layout = buildDiagramLayout(figures, width ?? 0, format, t);
+  const layout = buildDiagramLayout(figures, width ?? windowWidth, format, t);
   const unit = getUnitSymbol('length', format.displayUnitSystem);
   const marks = [...layout.upperLabels, ...layout.pointLabels]
     .sort((first, second) => first.x - second.x)

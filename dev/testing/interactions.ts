@@ -1,0 +1,16 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime } from './render-app';
+
+/** Longer than the delay with which a dialog resolves. */
+const SETTLE_TIME_MS = 200;
+
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(SETTLE_TIME_MS);
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
+}
