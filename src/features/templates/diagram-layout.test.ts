@@ -29,6 +29,14 @@ test('points at one arm share a label, in the display units', () => {
   ]);
 });
 
+test('close points take one line each, in separate rows', () => {
+  expect(buildLayout({}, [100, 1000, 1010]).pointLabels).toMatchObject([
+    { lines: ['100 Nose'], rowIndex: 0 },
+    { lines: ['1,000 Left'], rowIndex: 0 },
+    { lines: ['1,010 Right'], rowIndex: 1 },
+  ]);
+});
+
 test('blank and unparseable figures are left out', () => {
   const layout = buildLayout({ lemac: 700, macLength: NaN, fwdLimit: NaN }, [null, NaN, null]);
   expect(layout).toMatchObject({ isEmpty: true, chord: null, limitXs: [], pointLabels: [] });

@@ -14,7 +14,7 @@ export const DIAGRAM_FONT_SIZE = 12;
 const AXIS_PADDING = 12;
 /** Semibold digits are a little wider than the estimate, and no digit may be cut off. */
 const LABEL_SLACK = 10;
-const MAX_NAME_LENGTH = 22;
+const MAX_NAME_LENGTH = 14;
 
 /** While the user types, any figure can be null (blank) or NaN (unparseable). */
 export interface DiagramFigures extends Pick<
@@ -63,6 +63,22 @@ function formatPointNames(points: DiagramFigures['points'], t: Translate): strin
   );
   const text = [...new Set(names)].join(', ');
   return text.length > MAX_NAME_LENGTH ? `${text.slice(0, MAX_NAME_LENGTH - 1)}…` : text;
+}
+
+/** Labels that do not fit in one row take one line each, so that the pinned drawing stays low. */
+function placePointLabels(
+  marks: readonly Pick<Label, 'x' | 'lines'>[],
+  width: number,
+): DiagramLabel[] {
+  const labels = placeLabels(
+    marks.map(({ x, lines }) => createLabel(x, lines, 'primary')),
+    width,
+  );
+  if (labels.every(({ rowIndex }) => rowIndex === 0)) return labels;
+  return placeLabels(
+    marks.map(({ x, lines }) => createLabel(x, [lines.join(' ')], 'primary')),
+    width,
+  );
 }
 
 export function buildDiagramLayout(
@@ -115,13 +131,10 @@ export function buildDiagramLayout(
     if (!chord.hasLabel) upperLabels.push(label);
   }
 
-  const pointLabels = groupPointsByArm(points).map((group) =>
-    createLabel(
-      getX(group.arm),
-      [formatArm(group.arm), formatPointNames(group.points, t)],
-      'primary',
-    ),
-  );
+  const pointMarks = groupPointsByArm(points).map((group) => ({
+    x: getX(group.arm),
+    lines: [formatArm(group.arm), formatPointNames(group.points, t)],
+  }));
   return {
     isEmpty: arms.length === 0,
     datumX: getX(0),
@@ -129,6 +142,6 @@ export function buildDiagramLayout(
     limitRange: hasRange ? getSpan(fwdLimit, aftLimit) : null,
     limitXs: limits.map(getX),
     upperLabels: placeLabels(upperLabels, width),
-    pointLabels: placeLabels(pointLabels, width),
+    pointLabels: placePointLabels(pointMarks, width),
   };
 }

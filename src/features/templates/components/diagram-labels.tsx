@@ -12,12 +12,11 @@ interface DiagramLabelsProps {
   labels: readonly DiagramLabel[];
   /** The edge that touches the drawing, from which the rows of labels stack. */
   edge: 'top' | 'bottom';
-  linesPerRow: number;
 }
 
-export function DiagramLabels({ labels, edge, linesPerRow }: DiagramLabelsProps): ReactElement {
+export function DiagramLabels({ labels, edge }: DiagramLabelsProps): ReactElement {
   const { colors } = useTheme();
-  const rowHeight = linesPerRow * LINE_HEIGHT;
+  const rowHeight = (labels[0]?.lines.length ?? 0) * LINE_HEIGHT;
   const rowCount = Math.max(0, ...labels.map(({ rowIndex }) => rowIndex)) + 1;
   return (
     <View style={{ height: rowCount * rowHeight }}>

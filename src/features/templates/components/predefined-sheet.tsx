@@ -32,7 +32,7 @@ export function PredefinedSheet({ template }: { template: TemplateSnapshot }): R
     ...point,
     label: resolveText(point.label, language),
   }));
-  const drawnFigures = [template.macLength, template.fwdLimit, ...points.map(({ arm }) => arm)];
+  const drawnFigures = [template.macLength, ...points.map(({ arm }) => arm)];
 
   return (
     <StackScreen

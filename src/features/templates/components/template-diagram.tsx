@@ -52,9 +52,9 @@ export function TemplateDiagram({ figures, format }: TemplateDiagramProps): Reac
         </View>
         {width !== null && (
           <>
-            <DiagramLabels labels={layout.upperLabels} edge="bottom" linesPerRow={1} />
+            <DiagramLabels labels={layout.upperLabels} edge="bottom" />
             <DiagramMarks layout={layout} />
-            <DiagramLabels labels={layout.pointLabels} edge="top" linesPerRow={2} />
+            <DiagramLabels labels={layout.pointLabels} edge="top" />
           </>
         )}
         {layout.isEmpty && (
