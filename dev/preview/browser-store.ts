@@ -26,3 +26,9 @@ function createBrowserStore(name: string): BrowserStore {
 
 export const databaseStore = createBrowserStore('database');
 export const fileStore = createBrowserStore('files');
+
+export async function waitUntilStored(): Promise<void> {
+  // A save starts in a microtask, and IndexedDB answers a read only after earlier writes.
+  await Promise.resolve();
+  await Promise.all([databaseStore.readAll(), fileStore.readAll()]);
+}

@@ -6,7 +6,7 @@ import { createCessnaScales } from '../fake-scales';
 import { FakeScaleLink } from '../FakeScaleLink';
 import { addSampleData } from './add-sample-data';
 import { openBrowserFileStorage } from './browser-file-storage';
-import { databaseStore, fileStore } from './browser-store';
+import { databaseStore, fileStore, waitUntilStored } from './browser-store';
 import { DatePicker } from './date-picker';
 import { openBrowserDatabase } from './open-browser-database';
 import { PdfViewer } from './pdf-viewer';
@@ -57,6 +57,7 @@ export async function createPreview(): Promise<PreviewHandle> {
     printedFiles: [],
     systemSettingsOpenCount: 0,
     resetInstallation,
+    waitUntilStored,
     addSampleData: (reportCount) => addSampleData(sqliteClient, reportCount),
     services: {
       openDatabase: async () => sqliteClient.asSqliteDatabase(),

@@ -17,6 +17,8 @@ export interface PreviewHandle {
   resetInstallation(): Promise<void>;
   /** Adds generated templates, scales and reports. The app shows them after a reload. */
   addSampleData(reportCount: number): Promise<void>;
+  /** A reload can lose a write to a large database until this resolves. */
+  waitUntilStored(): Promise<void>;
 }
 
 /** Dispatched on the parent window when the app in the frame has set `window.aplomb`. */

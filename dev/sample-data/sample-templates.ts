@@ -116,7 +116,7 @@ export const AIRCRAFT_TYPES: readonly AircraftType[] = [
     cgRange: [290, 380],
     measuredArms: [-820, 830, 830],
   },
-  { templateId: 'sample-template-glider', emptyWeight: 245, cgRange: [520, 640] },
+  { templateId: 'sample-template-glider', emptyWeight: 245, cgRange: [500, 600] },
   {
     // Piper PA-28-181
     templateId: 'dc24f461-6db4-4b5b-bda5-ba718876f2fc',
