@@ -7,6 +7,7 @@ import { calculateLiveBalance, getPointStates } from '@/domain/point-status';
 import { hasCapturedValues } from '@/domain/weighing-transitions';
 import { useLiveScales } from '@/features/scales/live-scales';
 import { useScaleConnections } from '@/features/scales/use-scale-connections';
+import { useThrottledLiveScales } from '@/features/scales/use-throttled-live-scales';
 import { useTranslation } from '@/i18n/use-translation';
 
 import { StepScreen } from '../components/step-screen';
@@ -79,10 +80,7 @@ function LiveWeighing({ weighing }: WeighingProps): ReactElement {
 
 /** The only part of the screen that follows every scale's samples. */
 function LiveTotals({ weighing }: WeighingProps): ReactElement {
-  const balance = useLiveScales(
-    useShallow((liveScales) =>
-      calculateLiveBalance(weighing.readings, getPointStates(weighing, liveScales)),
-    ),
-  );
+  const pointStates = getPointStates(weighing, useThrottledLiveScales());
+  const balance = calculateLiveBalance(weighing.readings, pointStates);
   return <RunningTotals weighing={weighing} balance={balance} />;
 }
