@@ -8,7 +8,7 @@ import { addSampleData } from './add-sample-data';
 import { openBrowserFileStorage } from './browser-file-storage';
 import { databaseStore, fileStore, waitUntilStored } from './browser-store';
 import { DatePicker } from './date-picker';
-import { openBrowserDatabase } from './open-browser-database';
+import { openBrowserDatabase, storeDatabaseFile } from './open-browser-database';
 import { PdfViewer } from './pdf-viewer';
 import type { PreviewHandle } from './preview-handle';
 
@@ -58,6 +58,7 @@ export async function createPreview(): Promise<PreviewHandle> {
     systemSettingsOpenCount: 0,
     resetInstallation,
     waitUntilStored,
+    storeDatabaseFile,
     addSampleData: (reportCount) => addSampleData(sqliteClient, reportCount),
     services: {
       openDatabase: async () => sqliteClient.asSqliteDatabase(),

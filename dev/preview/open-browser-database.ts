@@ -7,6 +7,11 @@ import { databaseStore } from './browser-store';
 
 const DATABASE_KEY = 'aplomb.db';
 
+/** Takes effect at the next load of the page. */
+export function storeDatabaseFile(bytes: Uint8Array): void {
+  databaseStore.write(DATABASE_KEY, bytes);
+}
+
 /** Opens a sql.js database that is saved to IndexedDB after every write. */
 export async function openBrowserDatabase(): Promise<FakeSqliteClient> {
   const [sqlJs, storedFiles] = await Promise.all([
@@ -18,7 +23,7 @@ export async function openBrowserDatabase(): Promise<FakeSqliteClient> {
   function saveDatabase(): void {
     isSaveScheduled = false;
     // The COMMIT of an open transaction schedules another save.
-    if (!client.isInTransactionSync()) databaseStore.write(DATABASE_KEY, client.serializeSync());
+    if (!client.isInTransactionSync()) storeDatabaseFile(client.serializeSync());
   }
 
   const client = new FakeSqliteClient(new sqlJs.Database(storedFiles.get(DATABASE_KEY)), () => {

@@ -15,6 +15,8 @@ export interface PreviewHandle {
   systemSettingsOpenCount: number;
   /** Deletes the database, the files and the settings, and restarts the app. */
   resetInstallation(): Promise<void>;
+  /** Replaces the database. The app opens the new one after a reload. */
+  storeDatabaseFile(bytes: Uint8Array): void;
   /** Adds generated templates, scales and reports. The app shows them after a reload. */
   addSampleData(reportCount: number): Promise<void>;
   /** A reload can lose a write to a large database until this resolves. */
