@@ -62,7 +62,7 @@ export class FakeScaleLink implements ScaleLink {
     let sampleIndex = 0;
     const emitSample = (): void => {
       const scale = this.findReachableScale(scaleId);
-      if (scale) listener(createEvent(scale, sampleIndex++));
+      if (scale && !scale.isSilent) listener(createEvent(scale, sampleIndex++));
     };
     const address = this.addresses.get(scaleId);
     if (address && this.findScaleAt(address)?.isRunning) {

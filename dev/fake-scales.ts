@@ -11,6 +11,8 @@ export interface FakeScale {
   /** An unannounced scale reports no serial number and can only be added by address. */
   isAnnounced: boolean;
   isRunning: boolean;
+  /** Stays announced and sends nothing. */
+  isSilent: boolean;
   load: number;
   unit: ScaleUnit;
   /** The load at the last zero. */
@@ -36,6 +38,7 @@ export function createFakeScale(index: number, overrides: Partial<FakeScale> = {
     protocol: 'sma',
     isAnnounced: true,
     isRunning: true,
+    isSilent: false,
     load: 512,
     unit: 'lb',
     zeroOffset: 0,

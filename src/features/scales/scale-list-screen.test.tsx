@@ -1,9 +1,10 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listScales, saveScale } from '@/db/repositories/scales';
 import type { Scale } from '@/domain/scale';
 
-import { advanceTime, renderApp } from '../../../dev/testing/render-app';
+import { pressControl, replaceText } from '../../../dev/testing/open-weighing';
+import { renderApp } from '../../../dev/testing/render-app';
 import { buildRememberedScale } from '../../../dev/testing/scales/scale-builders';
 
 function renderScaleList(scales: Scale[] = [buildRememberedScale(0)], url = '/settings/scales') {
@@ -15,18 +16,9 @@ function renderScaleList(scales: Scale[] = [buildRememberedScale(0)], url = '/se
 
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(getButton(name));
-  await advanceTime(200);
-}
-
-function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 test('opens from Settings, with an empty state', async () => {
   await renderScaleList([], '/settings');
-  await pressButton(/Names, serial numbers and calibration/);
+  await pressControl(/Names, serial numbers and calibration/);
   expect(screen.getByText('No scales yet')).toBeOnTheScreen();
 });
 
@@ -41,9 +33,9 @@ test.each([
 
 test('renames a scale and keeps its address and point', async () => {
   const { database } = await renderScaleList();
-  await pressButton(/Platform A/);
-  typeText('Name', '  Nose pad ');
-  await pressButton('Save');
+  await pressControl(/Platform A/);
+  await replaceText('Name', '  Nose pad ');
+  await pressControl('Save');
   expect(getButton(/Nose pad/)).toBeOnTheScreen();
   expect(listScales(database)).toMatchObject([
     { id: '24-0117', name: 'Nose pad', lastHost: '192.0.2.11', lastPosition: 'nose' },
@@ -52,19 +44,19 @@ test('renames a scale and keeps its address and point', async () => {
 
 test('stores the calibration due date as the local day', async () => {
   const { database } = await renderScaleList();
-  await pressButton(/Platform A/);
-  await pressButton(/^Calibration due/);
+  await pressControl(/Platform A/);
+  await pressControl(/^Calibration due/);
   fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(2028, 2, 1, 23, 59));
-  await pressButton('Save');
+  await pressControl('Save');
   expect(listScales(database)[0]?.calibrationDueOn).toBe('2028-03-01');
 });
 
 test('lists a scale without an address', async () => {
   await renderScaleList([]);
-  await pressButton('List a scale without wifi');
-  typeText('Name', 'Beam scale');
-  typeText('Serial number', 'B-77');
-  await pressButton('Save');
+  await pressControl('List a scale without wifi');
+  await replaceText('Name', 'Beam scale');
+  await replaceText('Serial number', 'B-77');
+  await pressControl('Save');
   expect(getButton(/Beam scale/)).toHaveTextContent(/B-77 · Read by eye/);
 });
 
@@ -73,18 +65,18 @@ test.each([
   ['x'.repeat(121), 'Too long: use at most 120 characters.'],
 ])('refuses the name %j', async (name, message) => {
   const { database } = await renderScaleList();
-  await pressButton(/Platform A/);
-  typeText('Name', name);
-  await pressButton('Save');
+  await pressControl(/Platform A/);
+  await replaceText('Name', name);
+  await pressControl('Save');
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(listScales(database)[0]?.name).toBe('Platform A');
 });
 
 test('asks before leaving unsaved changes', async () => {
   const { getPathname } = await renderScaleList();
-  await pressButton(/Platform A/);
-  typeText('Name', 'Nose pad');
-  await pressButton('Back');
+  await pressControl(/Platform A/);
+  await replaceText('Name', 'Nose pad');
+  await pressControl('Back');
   expect(getButton('Discard')).toBeOnTheScreen();
   expect(getPathname()).toBe('/settings/scales/details');
 });
@@ -94,8 +86,8 @@ test.each([
   ['Cancel', 1],
 ])('answering %s to Forget leaves %d scales', async (answer, scaleCount) => {
   const { database } = await renderScaleList();
-  await pressButton(/Platform A/);
-  await pressButton('Forget this scale');
-  await pressButton(answer);
+  await pressControl(/Platform A/);
+  await pressControl('Forget this scale');
+  await pressControl(answer);
   expect(listScales(database)).toHaveLength(scaleCount);
 });

@@ -51,8 +51,12 @@ export function browseScales(
 ): Unsubscribe {
   const zeroconf = createZeroconf();
   let isStopped = false;
+  let isDenied = false;
   const reportPermission = (state: PermissionState): void => {
-    if (!isStopped) listener.onPermission(state);
+    // An inconclusive check does not withdraw the scan's own refusal.
+    if (isStopped || (isDenied && state === 'unknown')) return;
+    isDenied = state === 'denied';
+    listener.onPermission(state);
   };
   const subscriptions = [
     zeroconf.subscribe('resolved', (service) => {

@@ -120,6 +120,13 @@ test.each([
   expect(events).toEqual(isRefusal ? [{ type: 'permission', state: 'denied' }] : []);
 });
 
+test('an inconclusive check does not withdraw a refusal', async () => {
+  const { zeroconf, events } = startDiscovery([], Promise.resolve('unknown'));
+  zeroconf.emit('error', Object.assign(new Error('Denied'), { domain: 'DNSSD', code: -65570 }));
+  await jest.advanceTimersByTimeAsync(0);
+  expect(events).toEqual([{ type: 'permission', state: 'denied' }]);
+});
+
 test('stopping ends the scan and reports nothing more', async () => {
   const { zeroconf, events, stopDiscovery } = startDiscovery([], Promise.resolve('denied'));
   stopDiscovery();

@@ -8,13 +8,14 @@ import { useTranslation } from '@/i18n/use-translation';
 interface NoScalesNoticeProps {
   /** Every scale that has an address, found or remembered. */
   scaleIds: readonly string[];
-  hasAnnouncedScale: boolean;
+  /** An announced scale of unknown protocol may be silent although it is in reach. */
+  hasUnidentifiedScale: boolean;
   onEnterManually: () => Promise<void>;
 }
 
 /** The empty state, once a search has had time to answer. With wifi off, it is what shows. */
 export function NoScalesNotice(props: NoScalesNoticeProps): ReactElement | null {
-  const { scaleIds, hasAnnouncedScale, onEnterManually } = props;
+  const { scaleIds, hasUnidentifiedScale, onEnterManually } = props;
   const { t } = useTranslation();
   const [hasSearched, setHasSearched] = useState(false);
   const isEveryScaleLost = useLiveScales((liveScales) =>
@@ -26,7 +27,7 @@ export function NoScalesNotice(props: NoScalesNoticeProps): ReactElement | null 
     return () => clearTimeout(timer);
   }, []);
 
-  if (!hasSearched || hasAnnouncedScale || !isEveryScaleLost) return null;
+  if (!hasSearched || hasUnidentifiedScale || !isEveryScaleLost) return null;
   return (
     <Notice
       icon="wifi"

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 
 import { listScales, saveScale } from '@/db/repositories/scales';
@@ -10,6 +10,7 @@ import { createCessnaScales, createFakeScale } from '../../../../dev/fake-scales
 import type { FakeScaleLink } from '../../../../dev/FakeScaleLink';
 import { setAppState } from '../../../../dev/testing/app-state';
 import { insertTestTemplate } from '../../../../dev/testing/insert-test-report';
+import { pressControl } from '../../../../dev/testing/open-weighing';
 import { advanceTime, renderApp } from '../../../../dev/testing/render-app';
 import { buildRememberedScale, NO_ADDRESS } from '../../../../dev/testing/scales/scale-builders';
 import { buildDraft } from '../../../../dev/testing/weighing-builders';
@@ -40,11 +41,6 @@ async function renderScalesStep({ scales = [], draft, configureLink }: Setup = {
 
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 const getManualSwitch = () => screen.getByRole('switch', { name: 'Manual entry' });
-
-async function pressControl(role: 'button' | 'radio' | 'switch', name: string | RegExp) {
-  await userEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(200);
-}
 
 describe('scales on the network', () => {
   test('lists each found scale with its live weight', async () => {
@@ -86,7 +82,7 @@ describe('scales on the network', () => {
       },
     });
     await advanceTime(2000);
-    await pressControl('button', /Tap to choose its protocol/);
+    await pressControl(/Tap to choose its protocol/);
     expect(getPathname()).toBe('/settings/scales/add');
     expect(screen.getByLabelText('IP address or host name')).toHaveDisplayValue('192.0.2.11');
   });
@@ -109,7 +105,7 @@ describe('assigning', () => {
 
   test('shows live weights while a scale is being chosen', async () => {
     const { link } = await renderScalesStep();
-    await pressControl('button', 'Assign Nose wheel');
+    await pressControl('Assign Nose wheel');
     act(() => link.setLoad('24-0118', 600));
     await advanceTime(200);
     expect(screen.getByRole('radio', { name: /Platform B/ })).toHaveTextContent(/600\.0\slb/);
@@ -117,8 +113,8 @@ describe('assigning', () => {
 
   test('assigns a scale from its point, and remembers it with its address', async () => {
     const { database } = await renderScalesStep();
-    await pressControl('button', 'Assign Nose wheel');
-    await pressControl('radio', /Platform A/);
+    await pressControl('Assign Nose wheel');
+    await pressControl(/Platform A/, 'radio');
     expect(getButton(/Nose wheel/)).toHaveTextContent(/Platform A · 24-0117512\.0\slb.*Connected/);
     expect(listScales(database)).toMatchObject([
       { serialNumber: '24-0117', lastHost: '192.0.2.11', protocol: 'sma', lastPosition: 'nose' },
@@ -127,22 +123,22 @@ describe('assigning', () => {
 
   test('assigns a point from its scale', async () => {
     const { getReadings } = await renderScalesStep();
-    await pressControl('button', /Platform B/);
-    await pressControl('button', /^Left main/);
+    await pressControl(/Platform B/);
+    await pressControl(/^Left main/);
     expect(getReadings()?.[1]?.scaleId).toBe('24-0118');
   });
 
   test('a scale leaves its point when it is given to another', async () => {
     const { getReadings } = await renderScalesStep({ scales: REMEMBERED_SCALES });
-    await pressControl('button', /Left main/);
-    await pressControl('radio', /now at Nose wheel/);
+    await pressControl(/Left main/);
+    await pressControl(/now at Nose wheel/, 'radio');
     expect(getReadings()?.map(({ scaleId }) => scaleId)).toEqual([null, '24-0117', '24-0119']);
     expect(getButton('Assign Nose wheel')).toBeOnTheScreen();
   });
 
   test('a reweigh starts on the last assignment with one tap', async () => {
     const app = await renderScalesStep({ scales: REMEMBERED_SCALES });
-    await pressControl('button', 'Start weighing');
+    await pressControl('Start weighing');
     expect(app.getPathname()).toBe(`/weighing/${app.weighingId}/live`);
     expect(app.getReadings()?.map(({ scaleId }) => scaleId)).toEqual([
       '24-0117',
@@ -154,7 +150,7 @@ describe('assigning', () => {
   test('Live weighing takes over the open connections', async () => {
     const { link } = await renderScalesStep({ scales: REMEMBERED_SCALES });
     const subscribe = jest.spyOn(link, 'subscribe');
-    await pressControl('button', 'Start weighing');
+    await pressControl('Start weighing');
     await advanceTime(3000);
     expect(subscribe).not.toHaveBeenCalled();
     expect(getButton('Capture')).toBeEnabled();
@@ -177,9 +173,9 @@ describe('assigning', () => {
 
   test('mixes a typed point with scales', async () => {
     const { getReadings } = await renderScalesStep({ scales: REMEMBERED_SCALES.slice(0, 2) });
-    await pressControl('button', 'Assign Right main');
-    await pressControl('radio', 'Type it');
-    await pressControl('radio', /without naming a scale/);
+    await pressControl('Assign Right main');
+    await pressControl('Type it', 'radio');
+    await pressControl(/without naming a scale/, 'radio');
     expect(getReadings()?.map(({ source }) => source)).toEqual(['scale', 'scale', 'manual']);
     expect(getButton('Start weighing')).toBeEnabled();
   });
@@ -188,15 +184,15 @@ describe('assigning', () => {
 describe('Manual entry', () => {
   test('makes every point typed and names no proposed scale', async () => {
     const { getReadings } = await renderScalesStep({ scales: REMEMBERED_SCALES });
-    await pressControl('switch', 'Manual entry');
+    await pressControl('Manual entry', 'switch');
     expect(getReadings()).toMatchObject(Array(3).fill({ source: 'manual', scaleId: null }));
     expect(getButton('Start weighing')).toBeEnabled();
   });
 
   test('switching it off proposes the last assignment again', async () => {
     await renderScalesStep({ scales: REMEMBERED_SCALES });
-    await pressControl('switch', 'Manual entry');
-    await pressControl('switch', 'Manual entry');
+    await pressControl('Manual entry', 'switch');
+    await pressControl('Manual entry', 'switch');
     expect(screen.getByText('3 of 3 assigned')).toBeOnTheScreen();
   });
 
@@ -205,9 +201,9 @@ describe('Manual entry', () => {
     const { getReadings } = await renderScalesStep({
       scales: [buildRememberedScale(5, beamScale)],
     });
-    await pressControl('switch', 'Manual entry');
-    await pressControl('button', /Left main/);
-    await pressControl('radio', /Beam scale/);
+    await pressControl('Manual entry', 'switch');
+    await pressControl(/Left main/);
+    await pressControl(/Beam scale/, 'radio');
     expect(getReadings()?.[1]).toMatchObject({ source: 'manual', scaleId: 'beam' });
   });
 
@@ -217,7 +213,7 @@ describe('Manual entry', () => {
       configureLink: (link) => link.setScales([]),
     });
     expect(getManualSwitch()).toBeChecked();
-    await pressControl('switch', 'Manual entry');
+    await pressControl('Manual entry', 'switch');
     expect(getManualSwitch()).not.toBeChecked();
   });
 });
@@ -233,10 +229,17 @@ describe('with no scale in reach', () => {
     expect(screen.getByText(EMPTY_STATE)).toBeOnTheScreen();
   });
 
+  test('shows the empty state when wifi goes off and no scale is reported as removed', async () => {
+    const { link } = await renderScalesStep();
+    act(() => link.setScales(createCessnaScales({ isSilent: true })));
+    await advanceTime(2000);
+    expect(screen.getByText(EMPTY_STATE)).toBeOnTheScreen();
+  });
+
   test('the empty state leads to manual entry', async () => {
     await renderScalesStep({ configureLink: (link) => link.setScales([]) });
     await advanceTime(2000);
-    await pressControl('button', 'Enter weights manually');
+    await pressControl('Enter weights manually');
     expect(getManualSwitch()).toBeChecked();
   });
 
@@ -261,14 +264,14 @@ describe('with the local network permission refused', () => {
     await advanceTime(3000);
     expect(screen.getByText('Local network access is off')).toBeOnTheScreen();
     expect(screen.queryByText(EMPTY_STATE)).toBeNull();
-    await pressControl('button', 'Open Settings');
+    await pressControl('Open Settings');
     expect(services.systemSettingsOpenCount).toBe(1);
   });
 
   test('falls back to manual entry', async () => {
     const { getReadings } = await renderRefused();
     expect(getManualSwitch()).toBeChecked();
-    await pressControl('button', 'Start weighing');
+    await pressControl('Start weighing');
     expect(getReadings()).toMatchObject(Array(3).fill({ source: 'manual', scaleId: null }));
   });
 

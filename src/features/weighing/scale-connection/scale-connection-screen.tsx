@@ -86,7 +86,9 @@ function ScaleConnection({ weighing: storedWeighing }: WeighingProps): ReactElem
       {!isManualEntry && (
         <NoScalesNotice
           scaleIds={wifiScaleIds}
-          hasAnnouncedScale={announcedIds.length > 0}
+          hasUnidentifiedScale={scales.some(
+            ({ id, protocol }) => protocol === null && announcedIds.includes(id),
+          )}
           onEnterManually={() => changeAssignment(enableManualEntry)}
         />
       )}
