@@ -19,7 +19,7 @@ export interface Instrument {
 }
 
 /** The device's side of a protocol, written apart from the app's parsers. */
-export interface Indicator {
+interface Indicator {
   encodeFrame(display: Display): string;
   /** Returns one client's request handler. Absent on an indicator that streams. */
   createResponder?(instrument: Instrument): (request: string) => string;

@@ -1,6 +1,6 @@
 import { normalizeLine } from './text';
 
-export type ParsedAddress =
+type ParsedAddress =
   | { ok: true; host: string; port: number }
   | { ok: false; field: 'host'; error: 'missingHost' | 'invalidHost' }
   | { ok: false; field: 'port'; error: 'missingPort' | 'invalidPort' | 'conflictingPorts' };

@@ -18,7 +18,7 @@ export type CreateZeroconf = () => Pick<
   'subscribe' | 'scan' | 'stop' | 'checkLocalNetworkAccess' | 'removeDeviceListeners'
 >;
 
-export type Announcement = Omit<FoundScale, 'id'>;
+type Announcement = Omit<FoundScale, 'id'>;
 
 interface BrowserListener {
   /** Can repeat for one `serviceName`. */
