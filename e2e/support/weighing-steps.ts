@@ -48,3 +48,11 @@ export async function typeWeights(page: Page, weights: readonly string[], points
     await fillField(page, `${point} weight`, weights[index] ?? '');
   }
 }
+
+export async function pressBack(page: Page): Promise<void> {
+  await pressButton(page, 'Back');
+}
+
+export async function expectTexts(page: Page, texts: readonly (string | RegExp)[]): Promise<void> {
+  for (const text of texts) await expect(getVisibleText(page, text).first()).toBeVisible();
+}

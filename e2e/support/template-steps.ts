@@ -1,0 +1,17 @@
+import type { Page } from '@playwright/test';
+
+import { fillField, openTab, pressButton } from './weighing-steps';
+
+/** From any tab to the Template editor, with a Cessna model and three arms typed. */
+export async function beginTemplate(page: Page, model: string, arms: readonly string[]): Promise<void> {
+  await openTab(page, 'Templates');
+  await pressButton(page, 'New template');
+  await pressButton(page, 'Brand');
+  await page.getByRole('radio', { name: 'Cessna' }).click();
+  await fillField(page, 'Model name', model);
+  for (const [index, arm] of arms.entries()) await fillField(page, `Point ${index + 1} arm`, arm);
+}
+
+export async function fillFields(page: Page, textsByLabel: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(textsByLabel)) await fillField(page, label, text);
+}
