@@ -2,14 +2,27 @@ import { palettes } from '@/theme/palettes';
 
 import { expect, test } from './support/fixtures';
 import { beginTemplate, fillFields } from './support/template-steps';
-import { beginWeighing, connectScales, expectTexts, fillField, getVisibleText, openTab, pressBack, pressButton, typeWeights } from './support/weighing-steps';
+import {
+  beginWeighing,
+  connectScales,
+  expectTexts,
+  fillField,
+  getVisibleText,
+  openTab,
+  pressBack,
+  pressButton,
+  typeWeights,
+} from './support/weighing-steps';
 
 // The specification's acceptance checks, in its order and with its figures.
 
 const MODEL = 'Test bed';
 const ARMS = ['100', '1000', '1000'];
 const CHORD = { LEMAC: '700', 'MAC length': '1200' };
-const RED = `rgb(${palettes.light.danger.match(/\w\w/g).map((hex) => parseInt(hex, 16)).join(', ')})`;
+const RED = `rgb(${palettes.light.danger
+  .match(/\w\w/g)
+  .map((hex) => parseInt(hex, 16))
+  .join(', ')})`;
 
 /** Makes the user template of check 2 and captures 200, 400 and 400 kg on it. */
 async function captureTestWeighing(page, templateFields = {}) {
@@ -87,7 +100,10 @@ test('8. a denied camera is explained and does not block saving', async ({ page 
   await saveReport(page);
 });
 
-test('9. the PDF holds the table, the CG, %MAC and the photo, and is first in History', async ({ app, page }) => {
+test('9. the PDF holds the table, the CG, %MAC and the photo, and is first in History', async ({
+  app,
+  page,
+}) => {
   await app.addSampleData(5);
   await app.grantCameraPermission();
   await captureTestWeighing(page, CHORD);
@@ -114,7 +130,7 @@ test("10. editing a template's arms leaves its report unchanged", async ({ page 
   await saveReport(page);
   await pressBack(page);
   await openTab(page, 'Templates');
-  await fillField(page, 'Search brand or model', MODEL);
+  await page.getByRole('searchbox').fill(MODEL);
   await pressButton(page, new RegExp(`^${MODEL}`));
   await fillField(page, 'Point 1 arm', '500');
   await pressButton(page, 'Save');
@@ -135,15 +151,19 @@ test('11. a forward limit above the aft limit is a validation error', async ({ p
 test('12. with the language set to French, the PDF is in French', async ({ app, page }) => {
   await captureTestWeighing(page);
   await page.goto('/settings');
-  await pressButton(page, /^Language/);
-  await page.getByRole('dialog').getByText('Français').click();
+  await page.getByRole('radio', { name: 'Français' }).click();
   await openTab(page, 'Accueil');
   await pressButton(page, 'Reprendre F-TEST');
   await pressButton(page, 'Enregistrer le rapport');
   await pressButton(page, 'Partager');
 
   const { text } = await app.readSharedPdf();
-  for (const label of ['Rapport de pesée', 'Centre de gravité', 'Masse à la pesée', 'Pesée effectuée par']) {
+  for (const label of [
+    'Rapport de pesée',
+    'Centre de gravité',
+    'Masse à la pesée',
+    'Pesée effectuée par',
+  ]) {
     expect(text).toContain(label);
   }
   expect(text).not.toMatch(/weighed|Centre of gravity|Readings/i);

@@ -1,5 +1,14 @@
 import { expect, test } from './support/fixtures';
-import { beginWeighing, connectScales, expectTexts, fillField, openTab, pressBack, pressButton, typeWeights } from './support/weighing-steps';
+import {
+  beginWeighing,
+  connectScales,
+  expectTexts,
+  fillField,
+  openTab,
+  pressBack,
+  pressButton,
+  typeWeights,
+} from './support/weighing-steps';
 
 const MANUAL_NOTICE = 'Values entered/edited manually';
 const MAX_REWEIGH_TAP_COUNT = 10;
@@ -14,9 +23,16 @@ test.beforeEach(({ app }) => app.open({ settings: { unitSystem: 'imperial' } }))
 
 for (const { method, enterWeights, isManual } of [
   { method: 'from scales', enterWeights: connectScales, isManual: false },
-  { method: 'by typing', enterWeights: (page) => typeWeights(page, ['512', '573', '573']), isManual: true },
+  {
+    method: 'by typing',
+    enterWeights: (page) => typeWeights(page, ['512', '573', '573']),
+    isManual: true,
+  },
 ]) {
-  test(`a Cessna 172S weighed ${method} is in History after a restart, with its PDF`, async ({ app, page }) => {
+  test(`a Cessna 172S weighed ${method} is in History after a restart, with its PDF`, async ({
+    app,
+    page,
+  }) => {
     await beginWeighing(page, '172S', 'n123ab');
     await enterWeights(page);
     await pressButton(page, 'Capture');
@@ -35,7 +51,10 @@ for (const { method, enterWeights, isManual } of [
   });
 }
 
-test('a known aircraft with full tanks is reweighed in at most 10 taps, with no typing', async ({ app, page }) => {
+test('a known aircraft with full tanks is reweighed in at most 10 taps, with no typing', async ({
+  app,
+  page,
+}) => {
   await beginWeighing(page, '172S', 'N123AB');
   await fillField(page, 'Serial number', '172S00001');
   await connectScales(page);
@@ -53,7 +72,14 @@ test('a known aircraft with full tanks is reweighed in at most 10 taps, with no 
   await pressButton(page, 'New weighing');
   await pressButton(page, /N123AB/);
   await chooseFullTanks(page);
-  for (const name of ['Continue', 'Start weighing', 'Capture', 'Avgas', 'Save report', 'Share/email']) {
+  for (const name of [
+    'Continue',
+    'Start weighing',
+    'Capture',
+    'Avgas',
+    'Save report',
+    'Share/email',
+  ]) {
     await pressButton(page, name);
   }
 
@@ -93,7 +119,9 @@ test('a double tap on Save report makes one report', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Save report' }).dblclick();
   await expect(page.getByAltText('PDF page 1')).toBeVisible();
 
-  const reports = await app.controlFakes(({ sqliteClient }) => sqliteClient.getAllSync('SELECT id FROM reports'));
+  const reports = await app.controlFakes(({ sqliteClient }) =>
+    sqliteClient.getAllSync('SELECT id FROM reports'),
+  );
   expect(reports).toHaveLength(1);
 });
 

@@ -10,6 +10,13 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
   await advanceTime(SETTLE_TIME_MS);
 }
 
+/** For a dialog's button that has the name of the control that opened it. Dialogs render last. */
+export async function pressDialogButton(name: string): Promise<void> {
+  const [dialogButton] = screen.getAllByRole('button', { name }).slice(-1);
+  if (dialogButton) fireEvent.press(dialogButton);
+  await advanceTime(SETTLE_TIME_MS);
+}
+
 export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime(0);

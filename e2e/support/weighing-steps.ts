@@ -20,7 +20,11 @@ export async function openTab(page: Page, name: string): Promise<void> {
 }
 
 /** From Home to Aircraft details, with the template and the registration filled in. */
-export async function beginWeighing(page: Page, model: string, registration: string): Promise<void> {
+export async function beginWeighing(
+  page: Page,
+  model: string,
+  registration: string,
+): Promise<void> {
   await pressButton(page, 'New weighing');
   await pressButton(page, 'Template');
   await page.getByPlaceholder('Search brand or model').filter({ visible: true }).fill(model);
@@ -40,7 +44,11 @@ export async function connectScales(page: Page): Promise<void> {
 }
 
 /** From Aircraft details to Live weighing, with every weight typed. */
-export async function typeWeights(page: Page, weights: readonly string[], points = CESSNA_POINTS): Promise<void> {
+export async function typeWeights(
+  page: Page,
+  weights: readonly string[],
+  points = CESSNA_POINTS,
+): Promise<void> {
   await pressButton(page, 'Continue');
   await page.getByRole('switch', { name: 'Manual entry' }).click();
   await pressButton(page, 'Start weighing');

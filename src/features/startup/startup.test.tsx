@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestDatabase } from '../../../dev/testing/create-test-database';
 import { createTestServices } from '../../../dev/testing/create-test-services';
-import { pressControl } from '../../../dev/testing/open-weighing';
+import { pressControl } from '../../../dev/testing/interactions';
 import { renderApp, startApp } from '../../../dev/testing/render-app';
 
 it('shows an error when the database does not open, and starts on Retry', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, replaceText } from '../../../dev/testing/open-weighing';
+import { fillField, pressControl } from '../../../dev/testing/interactions';
 import { advanceTime, renderApp } from '../../../dev/testing/render-app';
 
 const POINTS = ['Nose wheel', 'Left main wheel', 'Right main wheel'];
@@ -17,7 +17,8 @@ async function readFromScales() {
 async function typeWeights() {
   await pressControl(/Manual entry/, 'switch');
   await pressControl('Start weighing');
-  for (const [index, point] of POINTS.entries()) await replaceText(`${point} weight`, ['512', '573', '573'][index]);
+  for (const [index, point] of POINTS.entries())
+    await fillField(`${point} weight`, ['512', '573', '573'][index]);
 }
 
 it.each([
@@ -27,9 +28,9 @@ it.each([
   const app = await renderApp({ settings: { unitSystem: 'imperial' } });
   await pressControl('New weighing');
   await pressControl('Template');
-  await replaceText('Search brand or model', '172S');
-  await pressControl(/172S/, 'radio');
-  await replaceText('Registration', 'n123ab');
+  await fillField('Search brand or model', '172S');
+  await pressControl(/172S/);
+  await fillField('Registration', 'n123ab');
   await pressControl('Continue');
   await enterWeights();
   await pressControl('Capture');
@@ -39,6 +40,9 @@ it.each([
   await pressControl(/N123AB/);
   await pressControl('Share/email');
 
-  for (const figure of ['1,658 lb', '38.13 in', '20.8']) expect(screen.getByText(figure)).toBeOnTheScreen();
-  expect(app.services.sharedFiles).toMatchObject([{ name: expect.stringMatching(/^N123AB_\d{4}-001\.pdf$/) }]);
+  for (const figure of ['1,658 lb', '38.13 in', '20.8'])
+    expect(screen.getByText(figure)).toBeOnTheScreen();
+  expect(app.services.sharedFiles).toMatchObject([
+    { name: expect.stringMatching(/^N123AB_\d{4}-001\.pdf$/) },
+  ]);
 });

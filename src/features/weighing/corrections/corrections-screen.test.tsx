@@ -1,14 +1,27 @@
 import { screen } from '@testing-library/react-native';
 
-import { openWeighing, pressControl, replaceText } from '../../../../dev/testing/open-weighing';
-import { buildCapturedWeighing, buildCorrection, buildTemplate } from '../../../../dev/testing/weighing-builders';
+import { fillField, pressControl, pressDialogButton } from '../../../../dev/testing/interactions';
+import { openWeighing } from '../../../../dev/testing/open-weighing';
+import {
+  buildCapturedWeighing,
+  buildCorrection,
+  buildTemplate,
+} from '../../../../dev/testing/weighing-builders';
 
 const template = buildTemplate(
-  { unitSystem: 'imperial', maxTakeoffWeight: 2550, usableFuelArm: 48, usableFuelVolume: 53, unusableFuelWeight: 18, unusableFuelArm: 46 },
+  {
+    unitSystem: 'imperial',
+    maxTakeoffWeight: 2550,
+    usableFuelArm: 48,
+    usableFuelVolume: 53,
+    unusableFuelWeight: 18,
+    unusableFuelArm: 46,
+  },
   [-6.8, 58.2, 58.2],
 );
 
-const open = (route, overrides) => openWeighing(buildCapturedWeighing(template, [512, 731.5, 733], overrides), { route });
+const open = (route, overrides) =>
+  openWeighing(buildCapturedWeighing(template, [512, 731.5, 733], overrides), { route });
 
 describe('proposals on Result', () => {
   it('leave full tanks "As weighed", with no useful load, until one is applied', async () => {
@@ -21,7 +34,8 @@ describe('proposals on Result', () => {
     await open('result', { fuelState: 'full' });
     await pressControl('Avgas');
     expect(screen.getByText('EMPTY WEIGHT')).toBeOnTheScreen();
-    for (const figure of ['1,658.5 lb', '40.09 in', '891.5 lb']) expect(screen.getByText(figure)).toBeOnTheScreen();
+    for (const figure of ['1,658.5 lb', '40.09 in', '891.5 lb'])
+      expect(screen.getByText(figure)).toBeOnTheScreen();
   });
 
   it('add the unusable fuel to drained tanks', async () => {
@@ -40,10 +54,15 @@ describe('proposals on Result', () => {
 
 describe('the list', () => {
   it('names a fuel removal that a changed fuel state leaves over', async () => {
-    await open('corrections', { fuelState: 'full', corrections: [buildCorrection({ kind: 'usableFuel' })] });
+    await open('corrections', {
+      fuelState: 'full',
+      corrections: [buildCorrection({ kind: 'usableFuel' })],
+    });
     await pressControl('Unusable only', 'radio');
     expect(screen.getByText('CORRECTED WEIGHT')).toBeOnTheScreen();
-    expect(screen.getByText('“Removed: usable fuel” does not match the fuel state (Unusable only).')).toBeOnTheScreen();
+    expect(
+      screen.getByText('“Removed: usable fuel” does not match the fuel state (Unusable only).'),
+    ).toBeOnTheScreen();
   });
 
   it('takes no more than 30 corrections', async () => {
@@ -56,16 +75,16 @@ describe('the list', () => {
     const app = await open('corrections', { corrections: [buildCorrection({ label: 'Tow bar' })] });
     await pressControl(/Removed: Tow bar/);
     await pressControl('Delete');
-    await pressControl('Delete');
+    await pressDialogButton('Delete');
     expect(app.getStored().corrections).toEqual([]);
   });
 });
 
 describe('the form', () => {
   async function saveItem(weight) {
-    await replaceText('Description', 'Tow bar');
-    await replaceText('Weight', weight);
-    await replaceText('Arm', '95');
+    await fillField('Description', 'Tow bar');
+    await fillField('Weight', weight);
+    await fillField('Arm', '95');
     await pressControl('Save');
   }
 
@@ -73,7 +92,9 @@ describe('the form', () => {
     const app = await open('correction');
     await pressControl('Add', 'radio');
     await saveItem('6');
-    expect(app.getStored().corrections).toMatchObject([{ kind: 'item', action: 'add', label: 'Tow bar', arm: 95, amount: { weight: 6 } }]);
+    expect(app.getStored().corrections).toMatchObject([
+      { kind: 'item', action: 'add', label: 'Tow bar', arm: 95, amount: { weight: 6 } },
+    ]);
   });
 
   it.each([
@@ -96,17 +117,23 @@ describe('the form', () => {
   it('stores an edited density', async () => {
     const app = await open('correction?kind=usableFuel', { fuelState: 'full' });
     await pressControl('Avgas', 'radio');
-    await replaceText('Density', '5.9');
+    await fillField('Density', '5.9');
     await pressControl('Save');
-    expect(app.getStored().corrections[0].amount).toEqual({ type: 'volume', volume: 53, density: 5.9 });
+    expect(app.getStored().corrections[0].amount).toEqual({
+      type: 'volume',
+      volume: 53,
+      density: 5.9,
+    });
   });
 
   it('refuses a density typed in the other units', async () => {
     await open('correction?kind=usableFuel', { fuelState: 'full' });
     await pressControl('Avgas', 'radio');
-    await replaceText('Density', '0.72');
+    await fillField('Density', '0.72');
     await pressControl('Save');
-    expect(screen.getByText(/Enter a density between 4\.2 lb\/gal and 12\.5 lb\/gal/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/Enter a density between 4\.2 lb\/gal and 12\.5 lb\/gal/),
+    ).toBeOnTheScreen();
   });
 
   it('does not carry a fuel density over to oil', async () => {
@@ -118,7 +145,7 @@ describe('the form', () => {
 
   it('asks before typed text is lost', async () => {
     await open('correction');
-    await replaceText('Description', 'Tow bar');
+    await fillField('Description', 'Tow bar');
     await pressControl('Back');
     expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
   });

@@ -3,9 +3,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listUnfinishedWeighings } from '@/db/repositories/weighings';
 
 import { insertTestReport } from '../../../../dev/testing/insert-test-report';
-import { openWeighing, pressControl, replaceText } from '../../../../dev/testing/open-weighing';
+import { fillField, pressControl } from '../../../../dev/testing/interactions';
+import { openWeighing } from '../../../../dev/testing/open-weighing';
 import { advanceTime, renderApp } from '../../../../dev/testing/render-app';
-import { buildCapturedWeighing, buildDraft, buildTemplate } from '../../../../dev/testing/weighing-builders';
+import {
+  buildCapturedWeighing,
+  buildDraft,
+  buildTemplate,
+} from '../../../../dev/testing/weighing-builders';
 
 const getArms = (app) => app.getStored().readings.map(({ arm }) => arm);
 const buildDraftWithoutArms = () => buildDraft(buildTemplate({}, [null, null, null]));
@@ -14,7 +19,11 @@ describe('a new weighing', () => {
   async function openWithKnownAircraft() {
     const app = await renderApp({
       prepare: ({ database }) => {
-        insertTestReport(database, { registration: 'F-GXYZ', serial: '2210', operator: 'Aero club' });
+        insertTestReport(database, {
+          registration: 'F-GXYZ',
+          serial: '2210',
+          operator: 'Aero club',
+        });
         insertTestReport(database, { registration: 'TC-ABC' });
       },
     });
@@ -31,13 +40,17 @@ describe('a new weighing', () => {
   it('fills in a recent aircraft', async () => {
     const app = await openWithKnownAircraft();
     await pressControl(/F-GXYZ/);
-    expect(listUnfinishedWeighings(app.database)).toMatchObject([{ registration: 'F-GXYZ', serial: '2210', operator: 'Aero club' }]);
+    expect(listUnfinishedWeighings(app.database)).toMatchObject([
+      { registration: 'F-GXYZ', serial: '2210', operator: 'Aero club' },
+    ]);
   });
 
   it('narrows the recent aircraft by the typed registration', async () => {
     await openWithKnownAircraft();
-    await replaceText('Registration', 'tca');
-    expect(screen.getAllByText(/^(F-GXYZ|TC-ABC)$/).map(({ children }) => children[0])).toEqual(['TC-ABC']);
+    await fillField('Registration', 'tca');
+    expect(screen.getAllByText(/^(F-GXYZ|TC-ABC)$/).map(({ children }) => children[0])).toEqual([
+      'TC-ABC',
+    ]);
   });
 
   it('leaves no unfinished weighing when nothing was typed', async () => {
@@ -50,20 +63,20 @@ describe('a new weighing', () => {
 describe('details', () => {
   it('requires a registration', async () => {
     await openWeighing(buildDraft(undefined, { registration: '' }));
-    await replaceText('Registration', ' \u200B');
+    await fillField('Registration', ' \u200B');
     await pressControl('Continue');
     expect(screen.getByText('Enter the registration.')).toBeOnTheScreen();
   });
 
   it('stores a registration in capitals', async () => {
     const app = await openWeighing(buildDraft());
-    await replaceText('Registration', ' tc-ain ');
+    await fillField('Registration', ' tc-ain ');
     expect(app.getStored().registration).toBe('TC-AIN');
   });
 
   it('keeps typed text across a restart', async () => {
     const app = await openWeighing(buildDraft());
-    await replaceText('Operator', 'A & B "Air"');
+    await fillField('Operator', 'A & B "Air"');
     await app.restart();
     await pressControl('Resume F-GXYZ');
     expect(screen.getByLabelText('Operator')).toHaveDisplayValue('A & B "Air"');
@@ -71,7 +84,7 @@ describe('details', () => {
 
   it('names the limit of oversized remarks and keeps them', async () => {
     await openWeighing(buildDraft());
-    await replaceText('Remarks', 'x'.repeat(2001));
+    await fillField('Remarks', 'x'.repeat(2001));
     await pressControl('Continue');
     expect(screen.getByText('Too long: use at most 2000 characters.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Remarks')).toHaveDisplayValue('x'.repeat(2001));
@@ -88,7 +101,7 @@ describe('details', () => {
 
   it('returns to Result with the captured values', async () => {
     const app = await openWeighing(buildCapturedWeighing(), { route: 'details' });
-    await replaceText('Serial number', '2210');
+    await fillField('Serial number', '2210');
     await pressControl('Continue');
     expect(screen.getByRole('button', { name: 'Save report' })).toBeEnabled();
     expect(app.getStored()).toMatchObject({ state: 'captured', serial: '2210' });
@@ -98,7 +111,7 @@ describe('details', () => {
 describe('arms', () => {
   it('treats a blank arm as an error, not as 0', async () => {
     const app = await openWeighing(buildDraft());
-    await replaceText('Nose wheel arm', '');
+    await fillField('Nose wheel arm', '');
     await pressControl('Continue');
     expect(screen.getByText('Measure this arm and enter it.')).toBeOnTheScreen();
     expect(app.getStored().step).toBe('details');
@@ -106,7 +119,7 @@ describe('arms', () => {
 
   it('takes a negative arm without a minus key', async () => {
     const app = await openWeighing(buildDraft());
-    await replaceText('Nose wheel arm', '6.8');
+    await fillField('Nose wheel arm', '6.8');
     fireEvent.press(screen.getAllByText('±')[0]);
     await advanceTime(0);
     expect(getArms(app)).toEqual([-6.8, 1000, 1000]);
@@ -115,8 +128,8 @@ describe('arms', () => {
   it('derives the arms from two measurements', async () => {
     const app = await openWeighing(buildDraftWithoutArms());
     await pressControl(/Arms from two measurements/);
-    await replaceText('Datum to main wheels', '828');
-    await replaceText('Wheelbase', '1658');
+    await fillField('Datum to main wheels', '828');
+    await fillField('Wheelbase', '1658');
     await pressControl('Use these arms');
     expect(getArms(app)).toEqual([-830, 828, 828]);
   });
@@ -124,14 +137,14 @@ describe('arms', () => {
   it('refuses a wheelbase of 0', async () => {
     await openWeighing(buildDraftWithoutArms());
     await pressControl(/Arms from two measurements/);
-    await replaceText('Wheelbase', '0');
+    await fillField('Wheelbase', '0');
     await pressControl('Use these arms');
     expect(screen.getByText('The wheelbase must be more than 0.')).toBeOnTheScreen();
   });
 
   it('converts an arm typed in the display units once', async () => {
     const app = await openWeighing(buildDraft(undefined, { unitSystem: 'imperial' }));
-    await replaceText('Nose wheel arm', '10');
+    await fillField('Nose wheel arm', '10');
     expect(getArms(app)).toEqual([254, 1000, 1000]);
   });
 
@@ -142,7 +155,7 @@ describe('arms', () => {
 
   it('restores the template arms', async () => {
     await openWeighing(buildDraft());
-    await replaceText('Nose wheel arm', '90');
+    await fillField('Nose wheel arm', '90');
     await pressControl('Use the template’s arms');
     expect(screen.getByLabelText('Nose wheel arm')).toHaveDisplayValue('100');
   });

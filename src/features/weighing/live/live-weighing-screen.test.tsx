@@ -5,7 +5,8 @@ import { saveScale } from '@/db/repositories/scales';
 import { assignScale } from '@/domain/weighing-transitions';
 
 import { LARGE_NOISE_RATIO } from '../../../../dev/fake-scales';
-import { openWeighing, pressControl, replaceText } from '../../../../dev/testing/open-weighing';
+import { fillField, pressControl } from '../../../../dev/testing/interactions';
+import { openWeighing } from '../../../../dev/testing/open-weighing';
 import { advanceTime } from '../../../../dev/testing/render-app';
 import { buildScale } from '../../../../dev/testing/report-builders';
 import { buildDraft, buildTemplate } from '../../../../dev/testing/weighing-builders';
@@ -17,7 +18,10 @@ const SETTLE_MS = 2600;
 /** Three stable scales that carry 512, 573 and 573 lb. */
 async function openOnScales({ unitSystem = 'imperial', prepare } = {}) {
   const draft = buildDraft(buildTemplate({ unitSystem }, [-6.8, 58.2, 58.2]), { step: 'live' });
-  const weighing = draft.readings.reduce((assigned, { id }, index) => assignScale(assigned, id, SCALE_IDS[index]), draft);
+  const weighing = draft.readings.reduce(
+    (assigned, { id }, index) => assignScale(assigned, id, SCALE_IDS[index]),
+    draft,
+  );
   const app = await openWeighing(weighing, { prepare });
   await advanceTime(SETTLE_MS);
   return app;
@@ -51,7 +55,9 @@ describe('live values', () => {
 
   it('announces that all scales are stable', async () => {
     await openOnScales();
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('All scales are stable.');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'All scales are stable.',
+    );
   });
 
   it('disables Capture and says why while a scale is unstable', async () => {
@@ -83,7 +89,9 @@ describe.each([
 describe('a lost scale', () => {
   it('is announced', async () => {
     await changeNoseScale(await openOnScales(), { isRunning: false });
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expect.stringContaining('Nose wheel: scale lost'));
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('Nose wheel: scale lost'),
+    );
   });
 
   it('can be captured again once it is back', async () => {
@@ -98,9 +106,13 @@ describe('a lost scale', () => {
     const app = await openOnScales();
     await changeNoseScale(app, { isRunning: false });
     await pressControl('Type it, Nose wheel');
-    await replaceText('Nose wheel weight', '500');
+    await fillField('Nose wheel weight', '500');
     await pressControl('Capture');
-    expect(app.getStored().readings).toMatchObject([{ source: 'manual', gross: 500 }, { source: 'scale' }, { source: 'scale' }]);
+    expect(app.getStored().readings).toMatchObject([
+      { source: 'manual', gross: 500 },
+      { source: 'scale' },
+      { source: 'scale' },
+    ]);
   });
 });
 
@@ -146,7 +158,7 @@ describe('zero and tare', () => {
   it('subtracts a typed tare', async () => {
     await openOnScales();
     await chooseZeroTare(/Type the tare/);
-    await replaceText('Tare', '2,5');
+    await fillField('Tare', '2,5');
     await pressControl('Save');
     expect(getNoseTile()).toHaveTextContent(/509\.5 lb/);
   });
@@ -163,7 +175,9 @@ describe('checks before Capture', () => {
   });
 
   it('captures after the user accepts an overdue calibration', async () => {
-    const app = await openOnScales({ prepare: (database) => saveScale(database, buildScale({ calibrationDueOn: '2026-12-31' })) });
+    const app = await openOnScales({
+      prepare: (database) => saveScale(database, buildScale({ calibrationDueOn: '2026-12-31' })),
+    });
     await pressControl('Capture');
     expect(screen.getByText(/calibration of Platform A was due on 31 Dec 2026/)).toBeOnTheScreen();
     await pressControl('Capture anyway');

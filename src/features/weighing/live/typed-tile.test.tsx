@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { openWeighing, pressControl, replaceText } from '../../../../dev/testing/open-weighing';
+import { fillField, pressControl } from '../../../../dev/testing/interactions';
+import { openWeighing } from '../../../../dev/testing/open-weighing';
 import { advanceTime } from '../../../../dev/testing/render-app';
 import { buildDraft, buildTemplate } from '../../../../dev/testing/weighing-builders';
 
@@ -8,7 +9,11 @@ import { buildDraft, buildTemplate } from '../../../../dev/testing/weighing-buil
 function openTyped(nose = {}) {
   const draft = buildDraft(buildTemplate({ fwdLimit: 850, aftLimit: 1000 }), { step: 'live' });
   const patches = [nose, { gross: 400 }, { gross: 400 }];
-  const readings = draft.readings.map((reading, index) => ({ ...reading, source: 'manual', ...patches[index] }));
+  const readings = draft.readings.map((reading, index) => ({
+    ...reading,
+    source: 'manual',
+    ...patches[index],
+  }));
   return openWeighing({ ...draft, readings });
 }
 
@@ -35,7 +40,7 @@ it.each([
   ['1,000', /^1\.000$/],
 ])('refuses %p at its field and keeps the text', async (text, message) => {
   await openTyped({ tare: 2 });
-  await replaceText(NOSE_FIELD, text);
+  await fillField(NOSE_FIELD, text);
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText(NOSE_FIELD)).toHaveDisplayValue(text);
   expect(getCaptureButton()).toBeDisabled();
@@ -43,20 +48,20 @@ it.each([
 
 it('does not keep the last good weight behind unreadable text', async () => {
   await openTyped({ gross: 200 });
-  await replaceText(NOSE_FIELD, '200x');
+  await fillField(NOSE_FIELD, '200x');
   expect(getCaptureButton()).toBeDisabled();
 });
 
 it('refuses a total of 0', async () => {
   await openTyped({ gross: 0 });
-  await replaceText('Left main weight', '0');
-  await replaceText('Right main weight', '0');
+  await fillField('Left main weight', '0');
+  await fillField('Right main weight', '0');
   expect(screen.getByText('The total weight must be more than 0.')).toBeOnTheScreen();
 });
 
 it('asks when left and right differ by more than 10 %', async () => {
   await openTyped({ gross: 200 });
-  await replaceText('Right main weight', '450');
+  await fillField('Right main weight', '450');
   await pressControl('Capture');
   expect(screen.getByText(/Left \(400\.0 kg\) and right \(450\.0 kg\) differ/)).toBeOnTheScreen();
 });
@@ -79,7 +84,7 @@ it('leaves stored values untouched when the units switch and switch back', async
 
 it('keeps a typed weight across a restart', async () => {
   const app = await openTyped();
-  await replaceText(NOSE_FIELD, '200');
+  await fillField(NOSE_FIELD, '200');
   await app.restart();
   await pressControl('Resume F-GXYZ');
   expect(screen.getByLabelText(NOSE_FIELD)).toHaveDisplayValue('200');

@@ -3,9 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { saveTemplate } from '@/db/repositories/templates';
 
 import { insertTestReport } from '../../../../dev/testing/insert-test-report';
-import { openWeighing, pressControl, replaceText } from '../../../../dev/testing/open-weighing';
+import { fillField, pressControl, pressDialogButton } from '../../../../dev/testing/interactions';
+import { openWeighing } from '../../../../dev/testing/open-weighing';
 import { renderApp } from '../../../../dev/testing/render-app';
-import { buildCapturedWeighing, buildCorrection, buildTemplate } from '../../../../dev/testing/weighing-builders';
+import {
+  buildCapturedWeighing,
+  buildCorrection,
+  buildTemplate,
+} from '../../../../dev/testing/weighing-builders';
 
 const MANUAL_NOTICE = 'Values entered/edited manually';
 
@@ -15,7 +20,9 @@ const openResult = (templateOverrides, weights, overrides) =>
 describe('figures', () => {
   it('tabulates the points and their total', async () => {
     await openResult();
-    expect(screen.getByTestId('balance-table')).toHaveTextContent(/Nose wheel200\.010020,000.*As weighed1,000\.0820820,000$/);
+    expect(screen.getByTestId('balance-table')).toHaveTextContent(
+      /Nose wheel200\.010020,000.*As weighed1,000\.0820820,000$/,
+    );
   });
 
   it('shows %MAC as n/a without a chord', async () => {
@@ -53,7 +60,7 @@ describe('Edit values', () => {
   it('recalculates and flags a changed value', async () => {
     await openResult();
     await pressControl('Edit values');
-    await replaceText('Nose wheel weight', '100');
+    await fillField('Nose wheel weight', '100');
     await pressControl('Done');
     expect(screen.getByText('900 mm')).toBeOnTheScreen();
     expect(screen.getByText(MANUAL_NOTICE)).toBeOnTheScreen();
@@ -69,7 +76,7 @@ describe('Edit values', () => {
   it('cannot be finished with a blank weight', async () => {
     await openResult();
     await pressControl('Edit values');
-    await replaceText('Nose wheel weight', '');
+    await fillField('Nose wheel weight', '');
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
   });
 });
@@ -78,7 +85,7 @@ describe('leaving Result', () => {
   it('returns to a draft on Recapture', async () => {
     const app = await openResult();
     await pressControl('Recapture');
-    await pressControl('Recapture');
+    await pressDialogButton('Recapture');
     expect(app.getStored()).toMatchObject({ state: 'draft', step: 'live' });
   });
 
@@ -93,8 +100,15 @@ describe('leaving Result', () => {
 describe('the previous report', () => {
   function openReweighing() {
     const template = buildTemplate();
-    const previous = { template, grossWeights: [196, 400, 400], number: '2022-014', performedAt: 1e12 };
-    return openWeighing(buildCapturedWeighing(template), { prepare: (database) => insertTestReport(database, previous) });
+    const previous = {
+      template,
+      grossWeights: [196, 400, 400],
+      number: '2022-014',
+      performedAt: 1e12,
+    };
+    return openWeighing(buildCapturedWeighing(template), {
+      prepare: (database) => insertTestReport(database, previous),
+    });
   }
 
   it('gives the change in weight', async () => {
@@ -130,7 +144,10 @@ describe('Save report', () => {
 
   it.each([
     [{ registration: '' }, /detail or an arm is missing/],
-    [{ corrections: [buildCorrection({ amount: { type: 'weight', weight: 1000 } })] }, /remove as much as was weighed/],
+    [
+      { corrections: [buildCorrection({ amount: { type: 'weight', weight: 1000 } })] },
+      /remove as much as was weighed/,
+    ],
   ])('is disabled and names the cause for %j', async (overrides, cause) => {
     await openResult({}, undefined, overrides);
     expect(screen.getByText(cause)).toBeOnTheScreen();
