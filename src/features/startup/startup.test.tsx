@@ -1,9 +1,31 @@
 import { screen } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
 
 import { createTestDatabase } from '../../../dev/testing/create-test-database';
 import { createTestServices } from '../../../dev/testing/create-test-services';
 import { pressControl } from '../../../dev/testing/interactions';
 import { renderApp, startApp } from '../../../dev/testing/render-app';
+
+jest.mock('expo-splash-screen', () => {
+  let isHeld = false;
+  return {
+    preventAutoHideAsync: async () => (isHeld = true),
+    hideAsync: async () => (isHeld = false),
+    getIsHeld: () => isHeld,
+  };
+});
+
+it('holds the splash screen until start-up has finished', async () => {
+  const services = await createTestServices();
+  const { openDatabase } = services;
+  let wasHeld = false;
+  services.openDatabase = () => {
+    wasHeld = SplashScreen.getIsHeld();
+    return openDatabase();
+  };
+  await startApp(services);
+  expect([wasHeld, SplashScreen.getIsHeld()]).toEqual([true, false]);
+});
 
 it('shows an error when the database does not open, and starts on Retry', async () => {
   const services = await createTestServices();

@@ -10,6 +10,9 @@ import { useServices } from '@/services/services-context';
 import { loadSettings, useSettings } from '@/store/settings';
 import { fontSources } from '@/theme';
 
+// Without this call the splash screen hides at the first render, before start-up has finished.
+void SplashScreen.preventAutoHideAsync();
+
 type StartupState =
   | { status: 'loading' }
   | { status: 'ready'; database: Database }
