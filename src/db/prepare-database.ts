@@ -3,6 +3,8 @@ import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
 import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
+import type { SqliteClient } from '@/services/services';
+
 import type { Database } from './database';
 import migrations from './migrations/migrations';
 import { seedCatalogue } from './seed';
@@ -17,8 +19,8 @@ export class NewerDatabaseError extends Error {
 }
 
 /** Migrates and seeds the database. One from a newer app version is refused before any write. */
-export async function prepareDatabase(client: SQLiteDatabase): Promise<Database> {
-  const database = drizzle(client, { casing: 'snake_case' });
+export async function prepareDatabase(client: SqliteClient): Promise<Database> {
+  const database = drizzle(client as SQLiteDatabase, { casing: 'snake_case' });
   const migrationTime = getAppliedMigrationTime(database);
   if (migrationTime > LATEST_MIGRATION_TIME) throw new NewerDatabaseError(migrationTime);
 

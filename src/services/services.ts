@@ -7,6 +7,9 @@ import type { PaperSize } from '@/domain/settings';
 import type { FileStorage } from './file-storage';
 import type { ScaleLink } from './scale-link';
 
+/** The part of an expo-sqlite connection that drizzle's driver calls. */
+export type SqliteClient = Pick<SQLiteDatabase, 'prepareSync'>;
+
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -43,7 +46,7 @@ export interface DatePickerProps {
 
 /** Everything that the app needs from the phone and that cannot run in a browser or in Jest. */
 export interface Services {
-  openDatabase(): Promise<SQLiteDatabase>;
+  openDatabase(): Promise<SqliteClient>;
   keyValueStorage: KeyValueStorage;
   files: FileStorage;
   scaleLink: ScaleLink;
