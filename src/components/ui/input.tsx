@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { useTranslation } from '@/i18n/use-translation';
 import { fontFamilies, sizes, spacing, typography, useTheme } from '@/theme';
 
 /** A themed `TextInput` that fills a `FieldBox`. */
@@ -8,10 +9,13 @@ export function Input({
   style,
   ...inputProps
 }: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
+  const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
   return (
     <TextInput
       autoCorrect={false}
+      // iOS shows this button above a number pad, which has no return key to dismiss it.
+      inputAccessoryViewButtonLabel={t('common.done')}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={typography.body.maxFontScale}
       placeholderTextColor={colors.textTertiary}

@@ -43,6 +43,11 @@ function renderField(initialProps: Props = {}) {
 }
 
 const getInput = () => screen.getByLabelText('Arm');
+
+it('offers Done above the decimal keypad, which has no return key on iOS', () => {
+  renderField();
+  expect(getInput()).toHaveProp('inputAccessoryViewButtonLabel', 'Done');
+});
 const setText = (text: string) => fireEvent.changeText(getInput(), text);
 const typeKey = (key: string) => setText(getInput().props.value + key);
 const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));

@@ -85,6 +85,7 @@ export function TemplateList({
         item.type === 'template' && !item.template.isPredefined ? 'userTemplate' : item.type
       }
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,
