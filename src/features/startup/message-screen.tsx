@@ -8,10 +8,10 @@ import { useTheme } from '@/theme';
 export function MessageScreen({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
   return (
-    <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
-      <ScrollView contentContainerStyle={styles.fill}>{children}</ScrollView>
+    <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
     </SafeAreaView>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flexGrow: 1 } });
+const styles = StyleSheet.create({ screen: { flex: 1 }, content: { flexGrow: 1 } });

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -21,8 +21,11 @@ export function RootLayout(): ReactElement | null {
   const { colors, colorScheme } = useTheme();
   const [queryClient] = useState(() => createQueryClient(showErrorToast));
   const backgroundColor = colors.background;
+  // The native stack paints the theme's background behind its screens during a transition.
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: backgroundColor } };
 
-  // The native root view shows behind screen transitions and the keyboard.
+  // The native root view shows behind the keyboard.
   useEffect(() => {
     void SystemUI.setBackgroundColorAsync(backgroundColor);
   }, [backgroundColor]);
@@ -38,7 +41,9 @@ export function RootLayout(): ReactElement | null {
           <QueryClientProvider client={queryClient}>
             <KeyboardProvider>
               <ScaleMonitorProvider>
-                <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+                <ThemeProvider value={theme}>
+                  <Stack screenOptions={{ headerShown: false }} />
+                </ThemeProvider>
               </ScaleMonitorProvider>
               <DialogHost />
               <ToastHost />
