@@ -1,7 +1,8 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 
-import { Button, navigateBack, Notice } from '@/components/ui';
+import { Button, Notice } from '@/components/ui';
 import { useUpdateWeighing } from '@/db/use-weighing';
 import { calculateLiveBalance, getTypedPointState } from '@/domain/point-status';
 import { editReading, finishEditing } from '@/domain/weighing-transitions';
@@ -22,12 +23,11 @@ export function EditValuesScreen(): ReactElement {
 
 function EditValues({ weighing }: WeighingProps): ReactElement {
   const { t, language } = useTranslation();
+  const navigation = useNavigation();
   const format = useWeighingFormat(weighing);
   const { mutate: updateWeighing, mutateAsync: updateWeighingAsync } = useUpdateWeighing(
     weighing.id,
   );
-  // Finishing the edit changes the step, which leads back to Result.
-  if (weighing.step !== 'edit') return <Redirect href={getResumeRoute(weighing)} />;
 
   const states = weighing.readings.map((reading) =>
     getTypedPointState(reading, format.storedUnitSystem),
@@ -35,12 +35,20 @@ function EditValues({ weighing }: WeighingProps): ReactElement {
   const hint = getCaptureHint(weighing, states, language);
   const showResult = (): Promise<unknown> => updateWeighingAsync(finishEditing);
 
+  // The header's Back, Android's back button and the iOS swipe all finish a valid edit.
+  usePreventRemove(weighing.step === 'edit' && hint === null, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') updateWeighing(finishEditing);
+    else navigation.dispatch(action);
+  });
+
+  // Finishing the edit changes the step, which leads back to Result.
+  if (weighing.step !== 'edit') return <Redirect href={getResumeRoute(weighing)} />;
+
   return (
     <StepScreen
       weighing={weighing}
       step="edit"
       title={t('weighing.result.editValues')}
-      onBack={hint === null ? showResult : navigateBack}
       footer={<Button label={t('common.done')} isDisabled={hint !== null} onPress={showResult} />}
       {...hint}
     >

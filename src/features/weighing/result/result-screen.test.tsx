@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { saveTemplate } from '@/db/repositories/templates';
 
@@ -71,6 +72,15 @@ describe('Edit values', () => {
     await pressControl('Edit values');
     await pressControl('Back');
     expect(app.getStored()).toMatchObject({ state: 'captured', manuallyEdited: false });
+  });
+
+  it('returns to Result on the system back action', async () => {
+    await openResult();
+    await pressControl('Edit values');
+    await replaceText('Nose wheel weight', '100');
+    act(() => router.back());
+    expect(await screen.findByText('900 mm')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Save report' })).toBeEnabled();
   });
 
   it('cannot be finished with a blank weight', async () => {
