@@ -71,8 +71,12 @@ interface OpenDialog {
   close: CloseDialog;
 }
 
-/** iOS cannot present a share sheet, a picker or another modal while a modal is closing. */
 const DISMISSAL_DELAY_MS = 100;
+
+/** iOS cannot present a share sheet, a picker or another modal while a modal is closing. */
+export function waitForModalDismissal(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, DISMISSAL_DELAY_MS));
+}
 
 export const useDialogStore = create<{ dialog: OpenDialog | null }>(() => ({ dialog: null }));
 
@@ -88,7 +92,7 @@ function openDialog(request: DialogRequest): Promise<string | null> {
     function close(answer: string | null): void {
       if (useDialogStore.getState().dialog?.id !== id) return;
       useDialogStore.setState({ dialog: null });
-      setTimeout(() => resolve(answer), DISMISSAL_DELAY_MS);
+      void waitForModalDismissal().then(() => resolve(answer));
     }
     useDialogStore.setState({ dialog: { id, request, close } });
   });

@@ -7,6 +7,7 @@ import { useDatabase } from '@/db/database-context';
 import { findTemplate } from '@/db/repositories/templates';
 import type { TemplateSnapshot } from '@/domain/template';
 import { useTranslation } from '@/i18n/use-translation';
+import { waitForModalDismissal } from '@/store/dialog';
 
 import { describeTemplate } from '../template-text';
 import { useTemplateIndex } from '../use-templates';
@@ -15,7 +16,7 @@ import { TemplateList } from './template-list';
 interface TemplatePickerProps {
   isOpen: boolean;
   selectedId: string | null;
-  /** Followed by `onClose`. */
+  /** Called once the picker has closed, so that it can open a dialog. */
   onSelect: (template: TemplateSnapshot) => void;
   onClose: () => void;
 }
@@ -36,10 +37,11 @@ function OpenTemplatePicker({
   const isFocused = useIsFocused();
   const [query, setQuery] = useState('');
 
-  function selectTemplate(templateId: string): void {
+  async function selectTemplate(templateId: string): Promise<void> {
+    onClose();
+    await waitForModalDismissal();
     const template = findTemplate(database, templateId);
     if (template !== null) onSelect(template);
-    onClose();
   }
 
   // A modal would cover the editor that "New template" opens. It returns with the same search.

@@ -2,7 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Button, ButtonRow, Dialog, FormQuantityField, Stat, StatRow } from '@/components/ui';
+import {
+  Button,
+  ButtonRow,
+  Dialog,
+  FieldError,
+  FormQuantityField,
+  getErrorMessage,
+  Stat,
+  StatRow,
+} from '@/components/ui';
 import { useUpdateWeighing } from '@/db/use-weighing';
 import {
   deriveArm,
@@ -26,7 +35,7 @@ interface ArmHelperDialogProps {
 export function ArmHelperDialog({ weighing, onClose }: ArmHelperDialogProps): ReactElement {
   const { t, language } = useTranslation();
   const format = useWeighingFormat(weighing);
-  const { mutate: updateWeighing } = useUpdateWeighing(weighing.id);
+  const { mutate: updateWeighing, error } = useUpdateWeighing(weighing.id);
   const { control, handleSubmit } = useForm({ resolver: zodResolver(tapeMeasurementsSchema) });
   const measurements = tapeMeasurementsSchema.safeParse(useWatch({ control })).data;
   const thirdWheel = weighing.readings.some(({ position }) => position === 'nose')
@@ -80,6 +89,8 @@ export function ArmHelperDialog({ weighing, onClose }: ArmHelperDialogProps): Re
           />
         ))}
       </StatRow>
+      {/* The failure's toast is drawn beneath the modal. */}
+      {error && <FieldError message={getErrorMessage(error, t)} />}
     </Dialog>
   );
 }

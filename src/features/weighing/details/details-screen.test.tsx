@@ -99,6 +99,17 @@ describe('details', () => {
     expect(app.getStored().performedAt).toBe(date.getTime());
   });
 
+  it('closes the template picker before it asks about the change', async () => {
+    await openWeighing(buildCapturedWeighing(), { route: 'details' });
+    await pressControl('Template');
+    await replaceText('Search brand or model', '172S');
+    fireEvent.press(screen.getByText(/172S/));
+    await advanceTime(0);
+    expect(screen.queryByLabelText('Search brand or model')).toBeNull();
+    expect(screen.queryByText('Change the template?')).toBeNull();
+    expect(await screen.findByText('Change the template?')).toBeOnTheScreen();
+  });
+
   it('returns to Result with the captured values', async () => {
     const app = await openWeighing(buildCapturedWeighing(), { route: 'details' });
     await fillField('Serial number', '2210');

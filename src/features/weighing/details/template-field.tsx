@@ -28,10 +28,7 @@ export function TemplateField({ template, onChange, error }: TemplateFieldProps)
         isOpen={isPickerOpen}
         selectedId={template?.id ?? null}
         onClose={() => setIsPickerOpen(false)}
-        onSelect={(selected) => {
-          setIsPickerOpen(false);
-          onChange(selected);
-        }}
+        onSelect={onChange}
       />
     </>
   );
