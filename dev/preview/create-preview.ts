@@ -1,6 +1,7 @@
 import { createElement } from 'react';
 
 import type { PickedDocument, Services } from '@/services/services';
+import { useSettings } from '@/store/settings';
 
 import { createCessnaScales } from '../fake-scales';
 import { FakeScaleLink } from '../FakeScaleLink';
@@ -8,8 +9,9 @@ import { addSampleData } from './add-sample-data';
 import { openBrowserFileStorage } from './browser-file-storage';
 import { databaseStore, fileStore, waitUntilStored } from './browser-store';
 import { DatePicker } from './date-picker';
+import { setFontScale } from './font-scale';
 import { openBrowserDatabase, storeDatabaseFile } from './open-browser-database';
-import { PdfViewer } from './pdf-viewer';
+import { PdfViewer, renderPdfPages } from './pdf-viewer';
 import type { PreviewHandle } from './preview-handle';
 
 const renderPdf: Services['renderPdf'] = async (document) => {
@@ -59,6 +61,9 @@ export async function createPreview(): Promise<PreviewHandle> {
     resetInstallation,
     waitUntilStored,
     storeDatabaseFile,
+    setAppearance: (appearance) => useSettings.setState({ appearance }),
+    setFontScale,
+    renderPdfPages,
     addSampleData: (reportCount) => addSampleData(sqliteClient, reportCount),
     services: {
       openDatabase: async () => sqliteClient.asSqliteDatabase(),

@@ -9,7 +9,7 @@ const RENDER_SCALE = 2.5;
 const ZOOM_FACTORS = [1, 2, 3];
 
 /** Returns one image URL for each page. */
-async function renderPages(uri: string): Promise<string[]> {
+export async function renderPdfPages(uri: string): Promise<string[]> {
   const pdfJs: typeof PdfJs = await import(/* @metro-ignore */ PDFJS_URL);
   pdfJs.GlobalWorkerOptions.workerSrc = PDFJS_WORKER_URL;
   const response = await fetch(uri);
@@ -36,7 +36,7 @@ export function PdfViewer({ uri, onError }: PdfViewerProps): ReactElement {
 
   useEffect(() => {
     let isCurrent = true;
-    renderPages(uri).then(
+    renderPdfPages(uri).then(
       (urls) => isCurrent && setPageUrls(urls),
       (error: unknown) => isCurrent && reportError(error),
     );

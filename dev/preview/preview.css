@@ -121,3 +121,9 @@ textarea:focus {
   background: rgb(128 128 128 / 20%);
   font: inherit;
 }
+
+/* The two properties are set by font-scale.ts. */
+.scaled-text {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}

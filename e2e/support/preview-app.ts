@@ -4,22 +4,28 @@ import type { Settings } from '@/domain/settings';
 
 import type { StoredFile } from '../../dev/fakes/fake-file-storage';
 import type { PreviewHandle } from '../../dev/preview/preview-handle';
+import type { Scenario } from '../../dev/preview/scenario';
 import { readPdf, type PdfContent } from './read-pdf';
 
 interface OpenOptions {
   url?: string;
   /** Stored on the first load only, so a reload keeps what the app changed. */
   settings?: Partial<Settings>;
+  /** Applied on the first load only. */
+  scenario?: Scenario;
 }
 
 /** Drives the preview in a phone-sized page. */
 export class PreviewApp {
   constructor(private readonly page: Page) {}
 
-  async open({ url = '/', settings = {} }: OpenOptions = {}): Promise<void> {
-    await this.page.addInitScript((settingsJson) => {
-      if (localStorage.getItem('settings') === null) localStorage.setItem('settings', settingsJson);
-    }, JSON.stringify(settings));
+  async open({ url = '/', settings = {}, scenario }: OpenOptions = {}): Promise<void> {
+    await this.page.addInitScript((json) => {
+      if (localStorage.getItem('settings') !== null) return;
+      const initialState = JSON.parse(json) as OpenOptions;
+      localStorage.setItem('settings', JSON.stringify(initialState.settings));
+      window.aplombScenario = initialState.scenario;
+    }, JSON.stringify({ settings, scenario }));
     await this.page.goto(url);
     await this.page.waitForFunction(() => 'aplomb' in window);
   }
