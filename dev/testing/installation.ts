@@ -23,7 +23,7 @@ export interface Installation {
   settings: Settings;
 }
 
-export interface StorageSnapshot {
+interface StorageSnapshot {
   rowsByTable: Record<string, string[]>;
   base64ByPath: Record<string, string>;
 }

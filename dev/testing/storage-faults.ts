@@ -1,7 +1,7 @@
 import type { Installation } from './installation';
 
 /** Arms a fault at the `position`-th opportunity, from 1, and returns the function that clears it. */
-export type InjectFault = (installation: Installation, position: number) => () => void;
+type InjectFault = (installation: Installation, position: number) => () => void;
 
 const ROW_EVENTS = ['insert', 'update', 'delete'];
 

@@ -1,4 +1,4 @@
-export type RefusalReason =
+type RefusalReason =
   | 'foreign'
   | 'truncated'
   | 'newerVersion'

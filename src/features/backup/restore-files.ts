@@ -8,7 +8,7 @@ import { resolveBatchMerge } from './merge/merge-weighings';
 import { getTopLevelPath, listBatchPaths, listLogoPaths } from './stored-paths';
 import { createTask, type Task } from './task';
 
-export interface FileCopy {
+interface FileCopy {
   /** The stored path in the backup. */
   sourcePath: string;
   path: string;

@@ -10,7 +10,7 @@ const { photos, logos, reports } = STORAGE_DIRECTORIES;
 /** The app names files in these characters alone, which no desktop zip tool re-encodes. */
 const PATH_SEGMENT = /^\w[\w.-]*$/;
 
-export function listPhotoPaths(weighing: Weighing): string[] {
+function listPhotoPaths(weighing: Weighing): string[] {
   return weighing.photos.map(({ fileUri }) => fileUri);
 }
 

@@ -41,7 +41,7 @@ export async function readBackupEntries(
   return entriesByName;
 }
 
-export function assertSize(subject: string, byteCount: number, maxByteCount: number): void {
+function assertSize(subject: string, byteCount: number, maxByteCount: number): void {
   if (byteCount > maxByteCount) {
     const message = `${subject} has ${byteCount} bytes, limit ${maxByteCount}`;
     throw new BackupRefusedError('tooLarge', message);

@@ -8,7 +8,7 @@ import type { SavedReport } from '@/domain/report';
 import type { Weighing } from '@/domain/weighing';
 
 /** What one batch of a backup changes on this phone. */
-export interface BatchMerge {
+interface BatchMerge {
   insertions: WeighingBatch;
   /** The unfinished weighings on the phone that `insertions` holds a later state of. */
   replacedWeighingIds: string[];
