@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -8,6 +7,7 @@ import { useFigureFormat } from '@/store/use-figure-format';
 
 import { Button } from './button';
 import { FormQuantityField, FormTextField } from './form-fields';
+import { createFormResolver } from './form-resolver';
 
 const schema = z.object({
   operator: z.string().max(MAX_LINE_LENGTH, 'common.tooLong'),
@@ -20,7 +20,7 @@ function renderForm() {
   function Form() {
     const format = useFigureFormat('metric', 'metric');
     const { control, handleSubmit, reset } = useForm({
-      resolver: zodResolver(schema),
+      resolver: createFormResolver(schema),
       defaultValues: { operator: '', arm: null, tare: 2 },
     });
     const fieldProps = { control, format };

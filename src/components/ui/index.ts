@@ -10,6 +10,7 @@ export { announceMessage, playHaptic } from './feedback';
 export { Field, FieldError } from './field';
 export { Figure } from './figure';
 export { FormQuantityField, FormTextField, translateFieldError } from './form-fields';
+export { createFormResolver } from './form-resolver';
 export { Icon, IconSquare, type IconName } from './icon';
 export { IconButton } from './icon-button';
 export { Notice } from './notice';

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { parseISO } from 'date-fns/parseISO';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { z } from 'zod';
 
 import {
   Button,
+  createFormResolver,
   DateField,
   FormTextField,
   navigateBack,
@@ -49,7 +49,7 @@ export function ScaleDetailsScreen(): ReactElement {
 
   const { name, serialNumber, calibrationDueOn } = scale;
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(detailsSchema),
+    resolver: createFormResolver(detailsSchema),
     defaultValues: { name, serialNumber, calibrationDueOn },
   });
   const { field: calibration } = useController({ control, name: 'calibrationDueOn' });

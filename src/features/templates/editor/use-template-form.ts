@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, useFormState, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 
+import { createFormResolver } from '@/components/ui';
 import type { FigureFormat } from '@/domain/format-quantity';
 import {
   createTemplateFormSchema,
@@ -30,7 +30,7 @@ export function useTemplateForm(
   const [storedUnitSystem] = useState(defaultValues.unitSystem);
   const form = useForm({
     defaultValues,
-    resolver: zodResolver(createTemplateFormSchema(templates, templateId)),
+    resolver: createFormResolver(createTemplateFormSchema(templates, templateId)),
     shouldFocusError: false,
   });
   const { control, trigger } = form;

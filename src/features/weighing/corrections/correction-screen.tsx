@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import {
   Button,
+  createFormResolver,
   FormQuantityField,
   IconButton,
   navigateBack,
@@ -52,7 +52,10 @@ function CorrectionEditor({ weighing }: WeighingProps): ReactElement {
       ? convertCorrectionToForm(existing)
       : createCorrectionForm(createId(), weighing, proposal);
   });
-  const form = useForm({ defaultValues, resolver: zodResolver(createCorrectionSchema(weighing)) });
+  const form = useForm({
+    defaultValues,
+    resolver: createFormResolver(createCorrectionSchema(weighing)),
+  });
   const { control, handleSubmit } = form;
   const { isDirty } = useFormState({ control });
   const { allowLeave } = useUnsavedChangesGuard(isDirty);

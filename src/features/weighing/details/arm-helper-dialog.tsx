@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import {
   Button,
   ButtonRow,
+  createFormResolver,
   Dialog,
   FieldError,
   FormQuantityField,
@@ -36,7 +36,9 @@ export function ArmHelperDialog({ weighing, onClose }: ArmHelperDialogProps): Re
   const { t, language } = useTranslation();
   const format = useWeighingFormat(weighing);
   const { mutate: updateWeighing, error } = useUpdateWeighing(weighing.id);
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(tapeMeasurementsSchema) });
+  const { control, handleSubmit } = useForm({
+    resolver: createFormResolver(tapeMeasurementsSchema),
+  });
   const measurements = tapeMeasurementsSchema.safeParse(useWatch({ control })).data;
   const thirdWheel = weighing.readings.some(({ position }) => position === 'nose')
     ? 'nose'

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import { createFormResolver } from '@/components/ui';
 import { useUpdateWeighing } from '@/db/use-weighing';
 import type { Weighing } from '@/domain/weighing';
 import { detailsSchema, getDetails, setDetails, type Details } from '@/domain/weighing-details';
@@ -11,7 +11,7 @@ export function useDetailsForm(weighing: Weighing): UseFormReturn<Details> {
   const { mutate: updateWeighing } = useUpdateWeighing(weighing.id);
   const form = useForm({
     mode: 'onChange',
-    resolver: zodResolver(detailsSchema),
+    resolver: createFormResolver(detailsSchema),
     defaultValues: getDetails(weighing),
   });
   const { subscribe } = form;

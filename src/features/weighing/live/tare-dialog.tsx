@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, ButtonRow, Dialog, FormQuantityField } from '@/components/ui';
+import { Button, ButtonRow, createFormResolver, Dialog, FormQuantityField } from '@/components/ui';
 import type { FigureFormat } from '@/domain/format-quantity';
 import { resolveText } from '@/domain/language';
 import { createTareSchema } from '@/domain/net-weight';
@@ -21,7 +20,7 @@ interface TareDialogProps {
 export function TareDialog({ reading, format, onChange, onClose }: TareDialogProps): ReactElement {
   const { t, language } = useTranslation();
   const { control, handleSubmit } = useForm<{ tare: number }>({
-    resolver: zodResolver(createTareSchema(format.storedUnitSystem)),
+    resolver: createFormResolver(createTareSchema(format.storedUnitSystem)),
     // An empty field saves deleting the 0 before typing.
     defaultValues: { tare: reading.tare === 0 ? undefined : reading.tare },
   });
