@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import * as SplashScreen from 'expo-splash-screen';
 
 import { createTestDatabase } from '../../../dev/testing/create-test-database';
 import { createTestServices } from '../../../dev/testing/create-test-services';
@@ -18,13 +17,14 @@ jest.mock('expo-splash-screen', () => {
 it('holds the splash screen until start-up has finished', async () => {
   const services = await createTestServices();
   const { openDatabase } = services;
+  const { getIsHeld } = jest.requireMock('expo-splash-screen');
   let wasHeld = false;
   services.openDatabase = () => {
-    wasHeld = SplashScreen.getIsHeld();
+    wasHeld = getIsHeld();
     return openDatabase();
   };
   await startApp(services);
-  expect([wasHeld, SplashScreen.getIsHeld()]).toEqual([true, false]);
+  expect([wasHeld, getIsHeld()]).toEqual([true, false]);
 });
 
 it('shows an error when the database does not open, and starts on Retry', async () => {

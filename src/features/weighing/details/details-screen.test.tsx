@@ -102,7 +102,7 @@ describe('details', () => {
   it('closes the template picker before it asks about the change', async () => {
     await openWeighing(buildCapturedWeighing(), { route: 'details' });
     await pressControl('Template');
-    await replaceText('Search brand or model', '172S');
+    await fillField('Search brand or model', '172S');
     fireEvent.press(screen.getByText(/172S/));
     await advanceTime(0);
     expect(screen.queryByLabelText('Search brand or model')).toBeNull();
