@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listScales, saveScale } from '@/db/repositories/scales';
 import type { Scale } from '@/domain/scale';
 
-import { pressControl, replaceText } from '../../../dev/testing/open-weighing';
+import { fillField, pressControl } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/render-app';
 import { buildRememberedScale } from '../../../dev/testing/scales/scale-builders';
 
@@ -34,7 +34,7 @@ test.each([
 test('renames a scale and keeps its address and point', async () => {
   const { database } = await renderScaleList();
   await pressControl(/Platform A/);
-  await replaceText('Name', '  Nose pad ');
+  await fillField('Name', '  Nose pad ');
   await pressControl('Save');
   expect(getButton(/Nose pad/)).toBeOnTheScreen();
   expect(listScales(database)).toMatchObject([
@@ -54,8 +54,8 @@ test('stores the calibration due date as the local day', async () => {
 test('lists a scale without an address', async () => {
   await renderScaleList([]);
   await pressControl('List a scale without wifi');
-  await replaceText('Name', 'Beam scale');
-  await replaceText('Serial number', 'B-77');
+  await fillField('Name', 'Beam scale');
+  await fillField('Serial number', 'B-77');
   await pressControl('Save');
   expect(getButton(/Beam scale/)).toHaveTextContent(/B-77 · Read by eye/);
 });
@@ -66,7 +66,7 @@ test.each([
 ])('refuses the name %j', async (name, message) => {
   const { database } = await renderScaleList();
   await pressControl(/Platform A/);
-  await replaceText('Name', name);
+  await fillField('Name', name);
   await pressControl('Save');
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(listScales(database)[0]?.name).toBe('Platform A');
@@ -75,7 +75,7 @@ test.each([
 test('asks before leaving unsaved changes', async () => {
   const { getPathname } = await renderScaleList();
   await pressControl(/Platform A/);
-  await replaceText('Name', 'Nose pad');
+  await fillField('Name', 'Nose pad');
   await pressControl('Back');
   expect(getButton('Discard')).toBeOnTheScreen();
   expect(getPathname()).toBe('/settings/scales/details');

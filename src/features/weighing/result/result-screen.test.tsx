@@ -77,7 +77,7 @@ describe('Edit values', () => {
   it('returns to Result on the system back action', async () => {
     await openResult();
     await pressControl('Edit values');
-    await replaceText('Nose wheel weight', '100');
+    await fillField('Nose wheel weight', '100');
     act(() => router.back());
     expect(await screen.findByText('900 mm')).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Save report' })).toBeEnabled();
