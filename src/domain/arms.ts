@@ -18,6 +18,13 @@ export function getArmsOrigin(weighing: Weighing): ArmsOrigin {
   return weighing.templateSnapshot.armBasis ?? 'template';
 }
 
+/** Arms that were typed for a backdated weighing take its date; reused arms keep their own. */
+export function getArmsMeasurementTime(weighing: Weighing): number | null {
+  const { armsMeasuredAt, createdAt, performedAt } = weighing;
+  if (armsMeasuredAt === null || armsMeasuredAt < createdAt) return armsMeasuredAt;
+  return Math.min(armsMeasuredAt, performedAt);
+}
+
 /** Two measurements fix the arms of left, right and one nose or tail point. */
 export function canDeriveArms(positions: readonly PointPosition[]): boolean {
   return (

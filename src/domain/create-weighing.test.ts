@@ -5,6 +5,7 @@ import {
 } from '../../dev/testing/weighing-builders';
 import { setMeasuredArms } from './arms';
 import { duplicateWeighing, replaceTemplate } from './create-weighing';
+import { convertTemplate } from './template-conversion';
 
 const context = { createId: () => 'new-id', now: 9000, unitSystem: 'metric' };
 const template = buildTemplate();
@@ -66,13 +67,48 @@ describe('duplicateWeighing', () => {
 
   it('converts measured arms when the template changed its units', () => {
     expect(
-      getArms(duplicateWeighing(measured, { ...template, unitSystem: 'imperial' }, context)),
+      getArms(
+        duplicateWeighing(
+          measured,
+          { ...template, ...convertTemplate(template, 'imperial') },
+          context,
+        ),
+      ),
     ).toEqual([10, 40, 40]);
+  });
+
+  it('keeps measured arms after a save in the editor, which gives every point a new id', () => {
+    const points = template.points.map((point) => ({ ...point, id: `new-${point.id}` }));
+    const edited = { ...template, points, aftLimit: 1200 };
+    expect(getArms(duplicateWeighing(measured, edited, context))).toEqual([254, 1016, 1016]);
+  });
+
+  it('keeps each measured arm with its point when the points are reordered', () => {
+    const reordered = { ...template, points: [...template.points].reverse() };
+    expect(getArms(duplicateWeighing(measured, reordered, context))).toEqual([1016, 1016, 254]);
+  });
+
+  it('identifies points with one position and one template arm by their labels', () => {
+    const points = template.points.map((point) => ({ ...point, position: 'other' }));
+    const source = buildCapturedWeighing({ ...template, points });
+    const reordered = { ...template, points: [...points].reverse() };
+    expect(
+      getArms(duplicateWeighing(setMeasuredArms(source, [99, 998, 1002], 500), reordered, context)),
+    ).toEqual([1002, 998, 99]);
+  });
+
+  it('dates arms that were typed for a backdated weighing as its report does', () => {
+    const backdated = setMeasuredArms(
+      { ...previous, performedAt: 300 },
+      [1, 2, 2],
+      previous.createdAt,
+    );
+    expect(duplicateWeighing(backdated, template, context).armsMeasuredAt).toBe(300);
   });
 
   it.each([
     ['datum', { datumNote: 'Firewall' }],
-    ['point order', { points: [...template.points].reverse() }],
+    ['arms', { points: template.points.map((point) => ({ ...point, arm: point.arm + 50 })) }],
     ['point count', { points: template.points.slice(0, 2) }],
   ])('drops measured arms when the template changed its %s', (_name, changes) => {
     expect(

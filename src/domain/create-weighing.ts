@@ -1,4 +1,7 @@
-import { hasSameDatum, type TemplateSnapshot } from './template';
+import { getArmsMeasurementTime, setMeasuredArms } from './arms';
+import { LANGUAGES, resolveText } from './language';
+import { hasSameDatum, type TemplateSnapshot, type WeighingPoint } from './template';
+import { convertTemplate } from './template-conversion';
 import { convertQuantity, type UnitSystem } from './units';
 import type { Reading, Weighing } from './weighing';
 
@@ -80,7 +83,7 @@ export function createReweighing(
   const template = isTemplateAvailable ? currentTemplate : previous.templateSnapshot;
   const { registration, serial, operator } = previous;
   const weighing = { ...createWeighing(template, context), registration, serial, operator };
-  return canReuseMeasuredArms(previous, template) ? copyMeasuredArms(previous, weighing) : weighing;
+  return copyMeasuredArms(previous, weighing);
 }
 
 export function duplicateWeighing(
@@ -93,25 +96,36 @@ export function duplicateWeighing(
 }
 
 /** An arm is only valid for the same point, measured from the same datum. */
-function canReuseMeasuredArms(previous: Weighing, template: TemplateSnapshot): boolean {
-  const previousPoints = previous.templateSnapshot.points;
-  return (
-    previous.armsMeasuredAt !== null &&
-    hasSameDatum(previous.templateSnapshot, template) &&
-    previousPoints.length === template.points.length &&
-    template.points.every(
-      ({ id, position }, index) =>
-        id === previousPoints[index]?.id && position === previousPoints[index]?.position,
-    )
-  );
+function copyMeasuredArms(source: Weighing, target: Weighing): Weighing {
+  const measuredAt = getArmsMeasurementTime(source);
+  const { templateSnapshot: sourceTemplate } = source;
+  const { templateSnapshot: template } = target;
+  const isSameLayout =
+    hasSameDatum(sourceTemplate, template) &&
+    sourceTemplate.points.length === template.points.length;
+  if (measuredAt === null || !isSameLayout) return target;
+
+  const sourcePoints = convertTemplate(sourceTemplate, template.unitSystem).points;
+  const arms = template.points.map((point) => {
+    const arm = source.readings[findPointIndex(sourcePoints, point)]?.arm ?? null;
+    if (arm === null) return null;
+    return convertQuantity(arm, 'length', sourceTemplate.unitSystem, template.unitSystem);
+  });
+  return arms.includes(null) ? target : setMeasuredArms(target, arms, measuredAt);
 }
 
-function copyMeasuredArms(source: Weighing, target: Weighing): Weighing {
-  const from = source.templateSnapshot.unitSystem;
-  const to = target.templateSnapshot.unitSystem;
-  const readings = target.readings.map((reading, index) => {
-    const arm = source.readings[index]?.arm ?? null;
-    return { ...reading, arm: arm === null ? null : convertQuantity(arm, 'length', from, to) };
-  });
-  return { ...target, readings, armsMeasuredAt: source.armsMeasuredAt };
+/**
+ * Saving a template renews its point ids, so a point is identified by its position and template
+ * arm, and by its label where several points share both. Returns -1 when there is no match.
+ */
+function findPointIndex(points: readonly WeighingPoint[], point: WeighingPoint): number {
+  const candidates = points.filter(
+    ({ position, arm }) => position === point.position && arm === point.arm,
+  );
+  const hasSameLabel = ({ label }: WeighingPoint): boolean =>
+    LANGUAGES.some(
+      (language) => resolveText(label, language) === resolveText(point.label, language),
+    );
+  const match = candidates.length === 1 ? candidates[0] : candidates.find(hasSameLabel);
+  return match ? points.indexOf(match) : -1;
 }

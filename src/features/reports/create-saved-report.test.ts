@@ -22,12 +22,20 @@ test('presents the report in the weighing’s display units, not those of Settin
 
 test.each([
   ['keeps the date of arms measured at an earlier weighing', new Date(2024, 4, 2), '2024-05-02'],
-  ['never dates the arms after the weighing', new Date(2027, 1, 1), '2027-01-08'],
+  ['dates arms that were typed later with the weighing', new Date(2027, 1, 1), '2027-01-08'],
 ])('%s', (_title, measuredAt, expected) => {
   const weighing = buildCapturedWeighing(template, undefined, {
     armsMeasuredAt: measuredAt.getTime(),
   });
   expect(buildSavedReport(weighing).report.printedDetails.armsMeasuredOn).toBe(expected);
+});
+
+test('keeps the date of reused arms in a weighing that is backdated before it', () => {
+  const weighing = buildCapturedWeighing(template, undefined, {
+    armsMeasuredAt: new Date(2026, 4, 2).getTime(),
+    performedAt: new Date(2024, 0, 5).getTime(),
+  });
+  expect(buildSavedReport(weighing).report.printedDetails.armsMeasuredOn).toBe('2026-05-02');
 });
 
 test('keeps one scale entry for each reading', () => {

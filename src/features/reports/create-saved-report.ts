@@ -1,3 +1,4 @@
+import { getArmsMeasurementTime } from '@/domain/arms';
 import { toLocalDate, toLocalDateTime } from '@/domain/local-date';
 import {
   getPerformedOn,
@@ -32,15 +33,13 @@ export function createSavedReport(capturedWeighing: Weighing, inputs: ReportInpu
   const result = calculateResult(weighing);
   if (result === null) throw new Error(`Weighing ${weighing.id} has no result`);
 
-  const { performedAt, armsMeasuredAt } = weighing;
+  const armsMeasuredAt = getArmsMeasurementTime(weighing);
   const { language, decimals, paperSize, companyName, signerName, signerLicenceNumber } = settings;
   const supersededReport = weighing.supersedesPrevious ? inputs.previousReport : null;
   const printedDetails: PrintedDetails = {
     presentation: { language, unitSystem: weighing.unitSystem, decimals, paperSize },
-    performedAtLocal: toLocalDateTime(performedAt),
-    // Arms typed today for a backdated weighing were measured at that weighing.
-    armsMeasuredOn:
-      armsMeasuredAt === null ? null : toLocalDate(Math.min(armsMeasuredAt, performedAt)),
+    performedAtLocal: toLocalDateTime(weighing.performedAt),
+    armsMeasuredOn: armsMeasuredAt === null ? null : toLocalDate(armsMeasuredAt),
     companyName,
     signerName,
     signerLicenceNumber,

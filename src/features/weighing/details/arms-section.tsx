@@ -5,6 +5,7 @@ import { useUpdateWeighing } from '@/db/use-weighing';
 import {
   canDeriveArms,
   findMisplacedPosition,
+  getArmsMeasurementTime,
   getArmsOrigin,
   restoreTemplateArms,
   setMeasuredArms,
@@ -33,7 +34,8 @@ export function ArmsSection({
   const format = useWeighingFormat(weighing);
   const { mutate: updateWeighing } = useUpdateWeighing(weighing.id);
   const [isHelperOpen, setIsHelperOpen] = useState(false);
-  const { readings, templateSnapshot: template, armsMeasuredAt } = weighing;
+  const { readings, templateSnapshot: template } = weighing;
+  const armsMeasuredAt = getArmsMeasurementTime(weighing);
   const hasTemplateArms = template.points.every(({ arm }) => arm !== null);
   const firstMissingArm = readings.find(({ arm }) => arm === null);
   const misplacedPosition = findMisplacedPosition(readings);
