@@ -4,7 +4,8 @@ import { createRegistrationKey } from '@/domain/text';
 import type { Weighing } from '@/domain/weighing';
 
 import type { Database } from '../database';
-import { weighings } from '../schema';
+import { reports, weighings } from '../schema';
+import { LATEST_REPORT_FIRST } from './supersession';
 import { findWeighing } from './weighings';
 
 const RECENT_AIRCRAFT_COUNT = 5;
@@ -30,8 +31,9 @@ function findLastWeighing(database: Database, registrationKey: string): Weighing
   const row = database
     .select({ id: weighings.id })
     .from(weighings)
+    .innerJoin(reports, eq(reports.weighingId, weighings.id))
     .where(and(isSaved, eq(weighings.registrationKey, registrationKey)))
-    .orderBy(desc(weighings.performedAt))
+    .orderBy(...LATEST_REPORT_FIRST)
     .limit(1)
     .get();
   return row ? findWeighing(database, row.id) : null;

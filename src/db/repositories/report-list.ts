@@ -11,6 +11,7 @@ import type { Weighing } from '@/domain/weighing';
 
 import type { Database } from '../database';
 import { brands, reports, results, templates, weighings } from '../schema';
+import { selectNextReportId } from './supersession';
 
 /** Each end is any time on a local day, which is included whole. A null end is open. */
 export interface DateRange {
@@ -143,12 +144,14 @@ function selectSummaries(
         .from(otherReports)
         .where(and(match, ne(otherReports.id, reports.id))),
     ).mapWith(Boolean);
+  const hasLinkedSuccessor = hasOtherReport(eq(otherReports.supersedesReportId, reports.id));
   return database
     .select({
       report: { id: reports.id, number: reports.number, printedDetails: reports.printedDetails },
       weighing: weighings,
       result: results,
-      isSuperseded: hasOtherReport(eq(otherReports.supersedesReportId, reports.id)),
+      isSuperseded:
+        sql`${hasLinkedSuccessor} or ${selectNextReportId(database)} is not null`.mapWith(Boolean),
       hasSharedNumber: hasOtherReport(eq(otherReports.number, reports.number)),
     })
     .from(weighings)

@@ -18,6 +18,9 @@ beforeEach(async () => {
   database = await createTestDatabase();
 });
 
+const insertInYear = (year, options = {}) =>
+  insertTestReport(database, { performedAt: new Date(year, 0).getTime(), ...options });
+
 describe('findReport', () => {
   test('reads back the whole record', () => {
     const savedReport = insertTestReport(database, { corrections: [buildCorrection()] });
@@ -31,12 +34,11 @@ describe('findReport', () => {
 
 describe('findPreviousReport', () => {
   test('finds the latest earlier weighing, whatever the order of saving', () => {
-    const expected = insertTestReport(database, { performedAt: 2000 });
-    insertTestReport(database, { performedAt: 1000 });
-    insertTestReport(database, { performedAt: 4000 });
-    expect(findPreviousReport(database, { registration: 'F-GXYZ', performedAt: 3000 })).toEqual(
-      expected,
-    );
+    const expected = insertInYear(2022);
+    insertInYear(2020);
+    insertInYear(2026);
+    const performedAt = new Date(2024, 0).getTime();
+    expect(findPreviousReport(database, { registration: 'F-GXYZ', performedAt })).toEqual(expected);
   });
 
   test('matches a registration typed another way', () => {

@@ -1,4 +1,5 @@
-import { and, desc, eq, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { endOfMinute } from 'date-fns/endOfMinute';
+import { and, desc, eq, inArray, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Report, SavedReport } from '@/domain/report';
 import { createRegistrationKey } from '@/domain/text';
@@ -6,6 +7,7 @@ import type { Weighing } from '@/domain/weighing';
 
 import { runTransaction, type Database } from '../database';
 import { reportCounters, reports, results, weighings } from '../schema';
+import { LATEST_REPORT_FIRST, selectNextReportId } from './supersession';
 import { findWeighing, insertWeighing } from './weighings';
 
 /** What a link to another report shows. */
@@ -44,7 +46,7 @@ export function findReportId(database: Database, weighingId: string): string | n
   return row?.id ?? null;
 }
 
-/** The same aircraft's report with the latest earlier `performedAt`, linked or not. */
+/** The same aircraft's report with the latest `performedAt` up to this minute, linked or not. */
 export function findPreviousReport(
   database: Database,
   weighing: Pick<Weighing, 'registration' | 'performedAt'>,
@@ -57,10 +59,10 @@ export function findPreviousReport(
       and(
         eq(weighings.state, 'saved'),
         eq(weighings.registrationKey, createRegistrationKey(weighing.registration)),
-        lt(weighings.performedAt, weighing.performedAt),
+        lte(weighings.performedAt, endOfMinute(weighing.performedAt).getTime()),
       ),
     )
-    .orderBy(desc(weighings.performedAt), desc(reports.createdAt))
+    .orderBy(...LATEST_REPORT_FIRST)
     .limit(1)
     .get();
   return row ? findReport(database, row.id) : null;
@@ -72,9 +74,15 @@ export function findRelatedReports(database: Database, report: Report): RelatedR
     supersedesReportId === null
       ? []
       : listReportLinks(database, eq(reports.id, supersedesReportId));
+  const nextReportIds = database
+    .select({ id: selectNextReportId(database) })
+    .from(reports)
+    .innerJoin(weighings, eq(weighings.id, reports.weighingId))
+    .where(eq(reports.id, id));
+  const isSuccessor = or(eq(reports.supersedesReportId, id), inArray(reports.id, nextReportIds));
   return {
     superseded,
-    supersededBy: listReportLinks(database, eq(reports.supersedesReportId, id)),
+    supersededBy: listReportLinks(database, isSuccessor),
     sameNumber: listReportLinks(database, and(eq(reports.number, number), ne(reports.id, id))),
   };
 }
