@@ -1,6 +1,13 @@
 import type { Load } from './balance';
 import { convertQuantity, type UnitSystem } from './units';
-import type { Correction, CorrectionAction, CorrectionKind, FuelType, Weighing } from './weighing';
+import type {
+  Correction,
+  CorrectionAction,
+  CorrectionKind,
+  FuelState,
+  FuelType,
+  Weighing,
+} from './weighing';
 
 /** Each unit system has its own customary figure, in lb/US gal and kg/L; neither is converted. */
 const STANDARD_DENSITIES: Record<FuelType | 'oil', Record<UnitSystem, number>> = {
@@ -79,4 +86,22 @@ export function findFluidMismatches(weighing: Weighing): FluidMismatches {
 
 function isSameOperation(correction: Correction, proposal: CorrectionProposal): boolean {
   return correction.kind === proposal.kind && correction.action === proposal.action;
+}
+
+/**
+ * The removals that would still match `fuelState`, although their quantity was entered for another
+ * state. A removal that does not match it stays, and is reported by `findFluidMismatches`.
+ */
+export function findStaleFuelRemovals(weighing: Weighing, fuelState: FuelState): Correction[] {
+  if (weighing.fuelState === null || weighing.fuelState === fuelState) return [];
+  const { unexpected } = findFluidMismatches({ ...weighing, fuelState });
+  return weighing.corrections.filter(
+    (correction) => correction.kind === 'usableFuel' && !unexpected.includes(correction),
+  );
+}
+
+export function setFuelState(weighing: Weighing, fuelState: FuelState): Weighing {
+  const staleRemovals = findStaleFuelRemovals(weighing, fuelState);
+  const corrections = weighing.corrections.filter((item) => !staleRemovals.includes(item));
+  return { ...weighing, fuelState, corrections };
 }

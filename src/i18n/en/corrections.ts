@@ -27,6 +27,11 @@ export const corrections = {
     density: 'Density',
     fuelType: 'Fuel type',
   },
+  staleFuel: {
+    title: 'Delete the fuel correction?',
+    message:
+      'Its quantity was entered for another fuel state. With the new state, the fuel on board must be entered again.',
+  },
   proposal: {
     title: {
       usableFuel: 'Remove the usable fuel',

@@ -35,6 +35,11 @@ export const corrections: Messages['corrections'] = {
     density: 'Densité',
     fuelType: 'Type de carburant',
   },
+  staleFuel: {
+    title: 'Supprimer la correction de carburant ?',
+    message:
+      'Sa quantité a été saisie pour un autre état du carburant. Avec le nouvel état, le carburant à bord doit être saisi à nouveau.',
+  },
   proposal: {
     title: {
       usableFuel: 'Retirer le carburant utilisable',

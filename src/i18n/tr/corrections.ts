@@ -34,6 +34,11 @@ export const corrections: Messages['corrections'] = {
     density: 'Yoğunluk',
     fuelType: 'Yakıt türü',
   },
+  staleFuel: {
+    title: 'Yakıt düzeltmesi silinsin mi?',
+    message:
+      'Miktarı başka bir yakıt durumu için girilmişti. Yeni durumda, uçaktaki yakıt yeniden girilmelidir.',
+  },
   proposal: {
     title: {
       usableFuel: 'Kullanılabilir yakıtı çıkarın',

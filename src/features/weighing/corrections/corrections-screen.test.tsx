@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillField, pressControl, pressDialogButton } from '../../../../dev/testing/interactions';
 import { openWeighing } from '../../../../dev/testing/open-weighing';
@@ -63,6 +63,35 @@ describe('the list', () => {
     expect(
       screen.getByText('“Removed: usable fuel” does not match the fuel state (Unusable only).'),
     ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['full', 'Partial'],
+    ['partial', 'Full'],
+    ['drained', 'Partial'],
+  ])('does not carry the fuel removal of state %p over to %p', async (fuelState, label) => {
+    const item = buildCorrection({ label: 'Tow bar' });
+    const corrections = [buildCorrection({ kind: 'usableFuel' }), item];
+    const app = await open('corrections', { fuelState, corrections });
+    const [fuelChip] = screen.getAllByRole('radio', { name: label });
+    fireEvent.press(fuelChip);
+    await pressDialogButton('Delete');
+    expect(screen.queryByText('EMPTY WEIGHT')).not.toBeOnTheScreen();
+    expect(app.getStored()).toMatchObject({ fuelState: label.toLowerCase(), corrections: [item] });
+  });
+
+  it('keeps the fuel state and its removal when the user cancels the change', async () => {
+    const stored = { fuelState: 'full', corrections: [buildCorrection({ kind: 'usableFuel' })] };
+    const app = await open('corrections', stored);
+    await pressControl('Partial', 'radio');
+    await pressDialogButton('Cancel');
+    expect(app.getStored()).toMatchObject(stored);
+  });
+
+  it('keeps a fuel removal that was entered before the fuel state was set', async () => {
+    await open('corrections', { corrections: [buildCorrection({ kind: 'usableFuel' })] });
+    await pressControl('Partial', 'radio');
+    expect(screen.getByText('EMPTY WEIGHT')).toBeOnTheScreen();
   });
 
   it('takes no more than 30 corrections', async () => {
