@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { listUnfinishedWeighings } from '@/db/repositories/weighings';
 
@@ -108,6 +109,18 @@ describe('details', () => {
     expect(screen.queryByLabelText('Search brand or model')).toBeNull();
     expect(screen.queryByText('Change the template?')).toBeNull();
     expect(await screen.findByText('Change the template?')).toBeOnTheScreen();
+  });
+
+  it('does not restore the old text of a form that stayed on the stack', async () => {
+    const weighing = buildCapturedWeighing();
+    const app = await openWeighing(weighing, { route: 'details' });
+    act(() => router.push(`/weighing/${weighing.id}/result`));
+    await pressControl(/^Aircraft details/);
+    await fillField('Registration', 'F-GXYA');
+    await pressControl('Continue');
+    act(() => router.back());
+    await fillField('Serial number', '2210');
+    expect(app.getStored()).toMatchObject({ registration: 'F-GXYA', serial: '2210' });
   });
 
   it('returns to Result with the captured values', async () => {
