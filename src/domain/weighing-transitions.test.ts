@@ -11,6 +11,7 @@ import {
   finishEditing,
   hasManualValues,
   markSaved,
+  nameTypedScale,
   reopenWeighing,
   setReadingSource,
   setStep,
@@ -80,6 +81,12 @@ describe('reopening', () => {
     expect(updateReading(captured, noseId, { tare: 2 }).state).toBe('draft');
   });
 
+  it('does not happen when a typed point changes, so the scale values stay', () => {
+    const mixed = captureWeighing(setReadingSource(draft, noseId, 'manual'), [200, 400, 400]);
+    const changed = finishEditing(updateReading(mixed, noseId, { gross: 201 }));
+    expect(getGrossWeights(changed)).toEqual([201, 400, 400]);
+  });
+
   it('never turns a scale value into a typed one', () => {
     expect(setReadingSource(captured, noseId, 'manual').readings[0].gross).toBeNull();
   });
@@ -98,6 +105,14 @@ describe('assignScale', () => {
 
   it('resets the tare when the scale changes', () => {
     expect(assignScale(tared, noseId, 'B').readings[0].tare).toBe(0);
+  });
+
+  it.each([
+    ['B', 0],
+    ['A', 2],
+    [null, 2],
+  ])('leaves a point that is then typed from scale %p with a tare of %p', (scaleId, expected) => {
+    expect(nameTypedScale(tared, noseId, scaleId).readings[0].tare).toBe(expected);
   });
 
   it('keeps the tare when the same scale is chosen again', () => {

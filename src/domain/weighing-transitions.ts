@@ -48,12 +48,27 @@ export function setStep(weighing: Weighing, step: 'scales' | 'live'): Weighing {
   return hasCapturedValues(weighing) ? weighing : { ...weighing, step };
 }
 
-/** A change to a reading before Capture. It reopens a weighing that was already captured. */
+/** True while the weighing holds a weight that only weighing the aircraft again can replace. */
+export function hasCapturedScaleWeights({ readings }: Weighing): boolean {
+  return readings.some(({ source, gross }) => source === 'scale' && gross !== null);
+}
+
+/**
+ * A change to a reading on Live weighing. It reopens a weighing that was already captured, except
+ * that a change to a typed point is an edit when reopening would clear other points.
+ */
 export function updateReading(
   weighing: Weighing,
   readingId: string,
   patch: ReadingChange,
 ): Weighing {
+  const isTyped = weighing.readings.some(
+    ({ id, source }) => id === readingId && source === 'manual',
+  );
+  if (isTyped && hasCapturedScaleWeights(weighing)) {
+    const draft = weighing.step === 'edit' ? weighing : beginEditing(weighing);
+    return editReading(draft, readingId, patch);
+  }
   return patchReading(reopenWeighing(weighing), readingId, patch);
 }
 
@@ -85,13 +100,21 @@ export function assignScale(weighing: Weighing, readingId: string, scaleId: stri
   return { ...draft, readings };
 }
 
-/** Names the scale that a typed weight is read from. It changes no figure. */
+/** Names the scale that a typed weight is read from. A live point that changes scale loses its tare. */
 export function nameTypedScale(
   weighing: Weighing,
   readingId: string,
   scaleId: string | null,
 ): Weighing {
-  return patchReading(setReadingSource(weighing, readingId, 'manual'), readingId, { scaleId });
+  const isScaleChanged = weighing.readings.some(
+    (reading) =>
+      reading.id === readingId &&
+      reading.source === 'scale' &&
+      scaleId !== null &&
+      reading.scaleId !== scaleId,
+  );
+  const patch = isScaleChanged ? { scaleId, tare: 0 } : { scaleId };
+  return patchReading(setReadingSource(weighing, readingId, 'manual'), readingId, patch);
 }
 
 /** `grossWeights` has one entry per reading, unrounded, in template units. */

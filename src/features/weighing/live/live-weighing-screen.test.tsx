@@ -5,7 +5,7 @@ import { saveScale } from '@/db/repositories/scales';
 import { assignScale } from '@/domain/weighing-transitions';
 
 import { LARGE_NOISE_RATIO } from '../../../../dev/fake-scales';
-import { fillField, pressControl } from '../../../../dev/testing/interactions';
+import { fillField, pressControl, pressDialogButton } from '../../../../dev/testing/interactions';
 import { openWeighing } from '../../../../dev/testing/open-weighing';
 import { advanceTime } from '../../../../dev/testing/render-app';
 import { buildScale } from '../../../../dev/testing/report-builders';
@@ -182,5 +182,42 @@ describe('checks before Capture', () => {
     expect(screen.getByText(/calibration of Platform A was due on 31 Dec 2026/)).toBeOnTheScreen();
     await pressControl('Capture anyway');
     expect(app.getStored().state).toBe('captured');
+  });
+});
+
+describe('after Capture and Back', () => {
+  async function returnToLive() {
+    const app = await openOnScales();
+    await pressControl('Capture');
+    await pressControl('Back');
+    await advanceTime(SETTLE_MS);
+    return app;
+  }
+
+  it('keeps the captured weights when the user cancels a zero', async () => {
+    const app = await returnToLive();
+    await changeNoseScale(app, { load: 0 });
+    await chooseZeroTare(/^Zero the/);
+    await pressDialogButton('Cancel');
+    expect(app.getStored().state).toBe('captured');
+  });
+
+  it('keeps the captured weights when the user cancels typing a lost point', async () => {
+    const app = await returnToLive();
+    await changeNoseScale(app, { isRunning: false });
+    await pressControl('Type it, Nose wheel');
+    await pressDialogButton('Cancel');
+    expect(app.getStored().state).toBe('captured');
+  });
+
+  it.each([
+    ['Cancel', 'captured'],
+    ['Recapture', 'draft'],
+  ])('asks before Manual entry clears the weights: %s leaves a %s state', async (answer, state) => {
+    const app = await returnToLive();
+    await pressControl('Back');
+    await pressControl(/Manual entry/, 'switch');
+    await pressDialogButton(answer);
+    expect(app.getStored().state).toBe(state);
   });
 });

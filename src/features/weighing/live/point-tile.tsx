@@ -7,6 +7,7 @@ import { resolveText } from '@/domain/language';
 import { setReadingSource, updateReading, type ReadingChange } from '@/domain/weighing-transitions';
 import { useTranslation } from '@/i18n/use-translation';
 
+import { useConfirmRecapture } from '../use-confirm-recapture';
 import { getStepRoute } from '../weighing-routes';
 import { ScaleTile } from './scale-tile';
 import { Tile } from './tile';
@@ -20,10 +21,14 @@ export function PointTile({
 }: Omit<PointTileProps, 'onChange'> & { weighingId: string }): ReactElement {
   const { t, language } = useTranslation();
   const { mutate: updateWeighing } = useUpdateWeighing(weighingId);
+  const confirmRecapture = useConfirmRecapture(weighingId);
   const onChange = (change: ReadingChange): void =>
     updateWeighing((stored) => updateReading(stored, reading.id, change));
-  const switchToTyping = (): void =>
+
+  async function switchToTyping(): Promise<void> {
+    if (!(await confirmRecapture())) return;
     updateWeighing((stored) => setReadingSource(stored, reading.id, 'manual'));
+  }
 
   if (reading.source === 'manual')
     return <TypedTile reading={reading} format={format} onChange={onChange} />;
@@ -34,6 +39,7 @@ export function PointTile({
         reading={reading}
         format={format}
         onChange={onChange}
+        confirmChange={confirmRecapture}
         onSwitchToTyping={switchToTyping}
       />
     );

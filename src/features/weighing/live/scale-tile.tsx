@@ -31,12 +31,15 @@ function hasStatusBadge(status: PointState['status']): status is keyof typeof ST
 
 interface ScaleTileProps extends PointTileProps {
   scaleId: string;
-  onSwitchToTyping: () => void;
+  /** Precedes a zero or a tare, and resolves with false to cancel it. */
+  confirmChange: () => Promise<boolean>;
+  onSwitchToTyping: () => Promise<void>;
 }
 
 /** Subscribes to its own scale alone, so that a sample re-renders no other tile. */
 export function ScaleTile({
   scaleId,
+  confirmChange,
   onSwitchToTyping,
   ...tileProps
 }: ScaleTileProps): ReactElement {
@@ -79,6 +82,7 @@ export function ScaleTile({
         { value: 'type', icon: 'keypad-outline', label: t('weighing.tare.type') },
       ],
     });
+    if (action === null || !(await confirmChange())) return;
     if (action === 'zero') await zeroPoint();
     if (action === 'current') await tareCurrentWeight();
     if (action === 'type') setIsTareDialogOpen(true);

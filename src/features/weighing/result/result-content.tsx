@@ -14,9 +14,9 @@ import type { Weighing } from '@/domain/weighing';
 import { reopenWeighing } from '@/domain/weighing-transitions';
 import { PhotoSection } from '@/features/photos/photo-section';
 import { useTranslation } from '@/i18n/use-translation';
-import { confirmAction } from '@/store/dialog';
 
 import { FluidNotices } from '../corrections/fluid-notices';
+import { useConfirmRecapture } from '../use-confirm-recapture';
 import { useWeighingFormat } from '../use-weighing-format';
 import { getCorrectionsRoute, getStepRoute } from '../weighing-routes';
 import { BalanceTable } from './balance-table';
@@ -31,6 +31,7 @@ export function ResultContent({ weighing, result }: ResultContentProps): ReactEl
   const { t, language } = useTranslation();
   const format = useWeighingFormat(weighing);
   const { mutate: updateWeighing } = useUpdateWeighing(weighing.id);
+  const confirmRecapture = useConfirmRecapture(weighing.id);
   const { registration, performedAt, templateSnapshot: template, corrections } = weighing;
   const previousReport = useDatabaseQuery(
     ['reports', 'previous', registration, performedAt],
@@ -41,12 +42,7 @@ export function ResultContent({ weighing, result }: ResultContentProps): ReactEl
   const isOutsideFlightRange = model.limitBasis === 'flight' && model.margin?.side === 'outside';
 
   async function recaptureReadings(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('weighing.result.recaptureTitle'),
-      message: t('weighing.result.recaptureMessage'),
-      confirmLabel: t('weighing.result.recapture'),
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmRecapture())) return;
     router.dismissTo(getStepRoute(weighing.id, 'live'));
     updateWeighing(reopenWeighing);
   }

@@ -83,6 +83,12 @@ describe('Edit values', () => {
     expect(await screen.findByRole('button', { name: 'Save report' })).toBeEnabled();
   });
 
+  it('cannot be started while an arm is missing, since it could not be finished', async () => {
+    const { readings } = buildCapturedWeighing();
+    await openResult({}, undefined, { readings: readings.map((item) => ({ ...item, arm: null })) });
+    expect(screen.getByRole('button', { name: 'Edit values' })).toBeDisabled();
+  });
+
   it('cannot be finished with a blank weight', async () => {
     await openResult();
     await pressControl('Edit values');

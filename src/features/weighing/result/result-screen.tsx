@@ -44,7 +44,7 @@ function WeighingResult({ weighing }: WeighingProps): ReactElement {
           <Button
             variant="secondary"
             label={t('weighing.result.editValues')}
-            isDisabled={isSaving}
+            isDisabled={isSaving || !hasCompleteDetails(weighing)}
             onPress={() => updateWeighing(beginEditing)}
           />
           <Button

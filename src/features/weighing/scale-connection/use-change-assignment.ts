@@ -8,6 +8,8 @@ import type { Scale } from '@/domain/scale';
 import { proposeAssignments, recordAssignments } from '@/domain/scale-assignment';
 import { useLiveScales } from '@/features/scales/live-scales';
 
+import { useConfirmRecapture } from '../use-confirm-recapture';
+
 export type ChangeAssignment = (update: WeighingUpdate) => Promise<void>;
 
 /** Stores the proposed assignment with `update` applied, and remembers the scales that it uses. */
@@ -15,20 +17,27 @@ export function useChangeAssignment(
   weighingId: string,
   scales: readonly Scale[],
 ): ChangeAssignment {
-  return useDatabaseMutation(['weighings', 'scales'], (database, update: WeighingUpdate) =>
-    runTransaction(database, (transaction) => {
-      const weighing = updateWeighing(transaction, weighingId, (stored) =>
-        update(proposeAssignments(stored, scales)),
-      );
-      const now = Date.now();
-      for (const scale of recordAssignments(weighing, scales)) {
-        const isSeen = isScaleResponding(useLiveScales.getState()[scale.id]);
-        saveScale(transaction, {
-          ...scale,
-          lastSeen: isSeen ? now : scale.lastSeen,
-          updatedAt: now,
-        });
-      }
-    }),
-  ).mutateAsync;
+  const confirmRecapture = useConfirmRecapture(weighingId);
+  const { mutateAsync } = useDatabaseMutation(
+    ['weighings', 'scales'],
+    (database, update: WeighingUpdate) =>
+      runTransaction(database, (transaction) => {
+        const weighing = updateWeighing(transaction, weighingId, (stored) =>
+          update(proposeAssignments(stored, scales)),
+        );
+        const now = Date.now();
+        for (const scale of recordAssignments(weighing, scales)) {
+          const isSeen = isScaleResponding(useLiveScales.getState()[scale.id]);
+          saveScale(transaction, {
+            ...scale,
+            lastSeen: isSeen ? now : scale.lastSeen,
+            updatedAt: now,
+          });
+        }
+      }),
+  );
+
+  return async (update) => {
+    if (await confirmRecapture(update)) await mutateAsync(update);
+  };
 }
