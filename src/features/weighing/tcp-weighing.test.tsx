@@ -6,7 +6,8 @@ import { findReport } from '@/db/repositories/reports';
 import { listScales } from '@/db/repositories/scales';
 
 import { createTestServices } from '../../../dev/testing/create-test-services';
-import { pressControl, replaceText } from '../../../dev/testing/open-weighing';
+import { fillField } from '../../../dev/testing/interactions';
+import { pressControl } from '../../../dev/testing/open-weighing';
 import { advanceTime, renderApp } from '../../../dev/testing/render-app';
 import { LoopbackNetwork } from '../../../dev/testing/scales/loopback-network';
 
@@ -47,9 +48,9 @@ async function startLiveWeighing() {
   const app = await renderOnTcpLink();
   await pressControl('New weighing');
   await pressControl('Template');
-  await replaceText('Search brand or model', '172S');
+  await fillField('Search brand or model', '172S');
   await pressControl(/172S/);
-  await replaceText('Registration', 'N123AB');
+  await fillField('Registration', 'N123AB');
   await pressControl('Continue');
   for (const [index, point] of POINTS.entries()) {
     await runNetwork(200);
@@ -90,7 +91,7 @@ test('a scale that falls silent on an open socket is lost at 2 s', async () => {
 test('a scale added by address is kept under the serial number that it reports', async () => {
   const scale = await network.startScale({ protocol: 'mtSics', load: 512, serialNumber: 'B417' });
   const { database } = await renderOnTcpLink('/settings/scales/add');
-  await replaceText('IP address or host name', `${scale.host}:${scale.port}`);
+  await fillField('IP address or host name', `${scale.host}:${scale.port}`);
   await pressControl('Connect');
   await runNetwork(2000);
   await pressControl(/MT-SICS/, 'radio');
