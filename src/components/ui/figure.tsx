@@ -54,9 +54,10 @@ export function Figure({ value, unit, size = 'medium', tone }: FigureProps): Rea
   );
   if (!isLarge) return text;
 
+  // The height is fixed because the nested unit can enlarge the line, which dashes do not.
   return (
     <View
-      style={[styles.frame, { width: naturalWidth }]}
+      style={[styles.frame, { width: naturalWidth, height: style.lineHeight * textScale }]}
       onLayout={({ nativeEvent: { layout } }) =>
         setWidthLimit(layout.width < naturalWidth - 1 ? layout.width : null)
       }
