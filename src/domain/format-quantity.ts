@@ -103,9 +103,10 @@ export function formatFieldText(
   format: FigureFormat,
 ): string {
   if (storedValue === null) return '';
-  const isConverted = format.storedUnitSystem !== format.displayUnitSystem;
+  // A weight from a scale is a mean of samples, often converted, so its last digits are noise.
+  const isInexact = quantity === 'weight' || format.storedUnitSystem !== format.displayUnitSystem;
   return formatNumber(convertForDisplay(storedValue, quantity, format), format.language, {
-    fractionDigits: isConverted ? CONVERTED_FIELD_FRACTION_DIGITS : FIELD_FRACTION_DIGITS,
+    fractionDigits: isInexact ? CONVERTED_FIELD_FRACTION_DIGITS : FIELD_FRACTION_DIGITS,
     isGrouped: false,
     hasTrailingZeros: false,
   });
