@@ -32,6 +32,12 @@ export const weighing = {
       confirm: 'Change template',
     },
   },
+  nextSteps: {
+    label: 'Next steps',
+    scales: { title: 'Connect the scales', note: 'Over wifi, or type the weights' },
+    live: { title: 'Capture the weights', note: 'Once every scale is stable' },
+    result: { title: 'Issue the report', note: 'With corrections, photos and the CG' },
+  },
   arms: {
     title: 'Arms',
     armOf: '%{point} arm',

@@ -70,8 +70,8 @@ export const balance: Messages['balance'] = {
   oilState: { full: 'Plein', drained: 'Vidangée' },
   fuelType: { avgas: 'Avgas', jetA1: 'Jet A-1' },
   correction: {
-    remove: 'Retrait : %{subject}',
-    add: 'Ajout : %{subject}',
+    remove: 'Retrait\u00A0: %{subject}',
+    add: 'Ajout\u00A0: %{subject}',
     volume: '%{volume} à %{density}',
     kind: {
       usableFuel: 'carburant utilisable',
@@ -80,14 +80,15 @@ export const balance: Messages['balance'] = {
     },
   },
   mismatch: {
-    fuelUnset: 'L’état du carburant n’est pas renseigné : ce n’est pas une masse à vide.',
+    fuelUnset: 'L’état du carburant n’est pas renseigné\u00A0: ce n’est pas une masse à vide.',
     usableFuel:
-      'Le carburant utilisable à bord n’a pas été retiré : ce n’est pas une masse à vide.',
+      'Le carburant utilisable à bord n’a pas été retiré\u00A0: ce n’est pas une masse à vide.',
     unusableFuel:
-      'Le carburant inutilisable vidangé n’a pas été ajouté : ce n’est pas une masse à vide.',
-    oil: 'L’huile vidangée n’a pas été ajoutée : ce n’est pas une masse à vide.',
-    unexpectedFuel: '« %{correction} » ne correspond pas à l’état du carburant (%{state}).',
-    unexpectedOil: '« %{correction} » ne correspond pas à l’état de l’huile (%{state}).',
+      'Le carburant inutilisable vidangé n’a pas été ajouté\u00A0: ce n’est pas une masse à vide.',
+    oil: 'L’huile vidangée n’a pas été ajoutée\u00A0: ce n’est pas une masse à vide.',
+    unexpectedFuel:
+      '«\u00A0%{correction}\u00A0» ne correspond pas à l’état du carburant (%{state}).',
+    unexpectedOil: '«\u00A0%{correction}\u00A0» ne correspond pas à l’état de l’huile (%{state}).',
   },
   datumSide: { forward: 'en avant de la référence', aft: 'en arrière de la référence' },
   gauge: 'Jauge de centrage, de %{from} à %{to}',

@@ -17,7 +17,7 @@ export const common: Messages['common'] = {
   notRecorded: 'Non renseigné',
   unitSystem: { metric: 'Métrique', imperial: 'Impérial' },
   required: 'Ce champ est obligatoire.',
-  tooLong: 'Trop long : %{max} caractères au maximum.',
+  tooLong: 'Trop long\u00A0: %{max} caractères au maximum.',
   storageFull: 'Le stockage du téléphone est plein. Libérez de l’espace, puis réessayez.',
   actionFailed: 'L’opération a échoué et rien n’a été modifié. Réessayez.',
 };

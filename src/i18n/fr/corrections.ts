@@ -2,7 +2,7 @@ import type { Messages } from '../en';
 
 export const corrections: Messages['corrections'] = {
   title: 'Corrections',
-  summary: 'Carburant, huile, équipements à ajouter ou retirer',
+  summary: 'Carburant, huile, équipements',
   count: { one: '%{count} correction', other: '%{count} corrections' },
   states: 'Pendant la pesée',
   list: 'Retraits et ajouts',
@@ -10,7 +10,7 @@ export const corrections: Messages['corrections'] = {
     'Retirez ce qui a été pesé sans faire partie de l’aéronef à vide. Ajoutez ce qui manquait.',
   add: 'Ajouter une correction',
   review: 'Vérifier',
-  deleteTitle: 'Supprimer cette correction ?',
+  deleteTitle: 'Supprimer cette correction\u00A0?',
   action: { remove: 'Retrait', add: 'Ajout' },
   actionHint: {
     remove: 'Pesé, mais ne fait pas partie de l’aéronef à vide.',

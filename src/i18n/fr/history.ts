@@ -2,7 +2,7 @@ import type { Messages } from '../en';
 
 export const history: Messages['history'] = {
   reportCount: { one: '%{formattedCount} rapport', other: '%{formattedCount} rapports' },
-  reportNumber: 'N° %{number}',
+  reportNumber: 'N°\u00A0%{number}',
   superseded: 'Remplacé',
   sharedNumber: 'Numéro en double',
   empty: {

@@ -12,7 +12,7 @@ export const home: Messages['home'] = {
   unfinished: {
     label: 'Pesée en cours',
     noRegistration: 'Sans immatriculation',
-    started: 'Début : %{time}',
+    started: 'Début\u00A0: %{time}',
     resume: 'Reprendre',
     resumeLabel: 'Reprendre %{name}',
     discardLabel: 'Abandonner %{name}',

@@ -2,11 +2,11 @@ import type { Messages } from '../en';
 
 export const pdf: Messages['pdf'] = {
   title: 'Rapport de pesée',
-  number: 'N° %{number}',
+  number: 'N°\u00A0%{number}',
   copy: 'Copie',
   copyIssuedOn: 'émise le %{date}',
-  supersedes: 'Annule et remplace le n° %{number} du %{date}',
-  change: 'Depuis ce rapport : %{weight}, CG %{cg}',
+  supersedes: 'Annule et remplace le n°\u00A0%{number} du %{date}',
+  change: 'Depuis ce rapport\u00A0: %{weight}, CG %{cg}',
   conditions: 'Aéronef et conditions',
   serial: 'Numéro de série',
   operator: 'Exploitant',
@@ -28,9 +28,9 @@ export const pdf: Messages['pdf'] = {
   },
   photos: 'Photos',
   missingPhoto: 'Photo indisponible',
-  remarks: 'Observations',
+  remarks: 'Remarques',
   weighedBy: 'Pesée effectuée par',
-  licenceNumber: 'N° de licence ou d’agrément',
+  licenceNumber: 'N°\u00A0de licence ou d’agrément',
   date: 'Date',
   signature: 'Signature',
 };

@@ -13,12 +13,12 @@ export const reports: Messages['reports'] = {
   missing: { title: 'Rapport introuvable', message: 'Il n’est plus sur ce téléphone.' },
   open: 'Ouvrir %{name} du %{date}',
   supersededBy: {
-    title: 'Remplacé par le n° %{number}',
+    title: 'Remplacé par le n°\u00A0%{number}',
     message:
       'Cet aéronef a été pesé depuis. Utilisez le rapport le plus récent pour le chargement.',
   },
   supersedes: {
-    title: 'Annule et remplace le n° %{number}',
+    title: 'Annule et remplace le n°\u00A0%{number}',
     notStored: 'n’est plus sur ce téléphone',
   },
   sameNumber: {
@@ -28,12 +28,12 @@ export const reports: Messages['reports'] = {
   pdf: {
     title: 'PDF émis',
     open: 'Afficher en plein écran',
-    rebuild: 'Régénérer le PDF',
+    rebuild: 'Recréer le PDF',
     rebuilding: {
-      title: 'Régénération du PDF…',
+      title: 'Création du PDF…',
       message: 'Il est recréé à partir du rapport enregistré, avec les mêmes valeurs.',
     },
-    rebuildFailed: 'Le PDF n’a pas pu être régénéré',
+    rebuildFailed: 'Le PDF n’a pas pu être recréé',
     unreadable: {
       title: 'Le PDF ne peut pas être affiché',
       message: 'Le rapport enregistré est intact et permet de recréer le PDF.',
@@ -43,7 +43,7 @@ export const reports: Messages['reports'] = {
     title: 'Émettre une copie',
     subtitle: 'Dans une autre langue ou d’autres unités',
     message:
-      'Elle est établie à partir du rapport enregistré et porte la mention « copie ». Le PDF émis reste inchangé.',
+      'Elle est établie à partir du rapport enregistré et porte la mention «\u00A0copie\u00A0». Le PDF émis reste inchangé.',
     language: 'Langue',
     units: 'Unités',
     share: 'Partager la copie',
@@ -53,9 +53,9 @@ export const reports: Messages['reports'] = {
   duplicate: { title: 'Dupliquer en nouvelle pesée', subtitle: 'Même aéronef, nouveaux relevés' },
   delete: {
     action: 'Supprimer le rapport',
-    title: 'Supprimer le rapport n° %{number} ?',
+    title: 'Supprimer le rapport n°\u00A0%{number}\u00A0?',
     message:
       'Ses relevés, ses photos et son PDF seront effacés de ce téléphone. Cette action est définitive.',
-    done: 'Rapport n° %{number} supprimé',
+    done: 'Rapport n°\u00A0%{number} supprimé',
   },
 };

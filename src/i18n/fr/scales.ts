@@ -38,18 +38,18 @@ export const scales: Messages['scales'] = {
   },
   connection: {
     points: 'Points de pesée',
-    assignedCount: 'Attribués : %{assigned} sur %{total}',
+    assignedCount: 'Attribués\u00A0: %{assigned} sur %{total}',
     noScale: 'Pas encore de balance',
     noScaleNamed: 'Balance non précisée',
     assign: 'Attribuer',
-    assignPoint: 'Attribuer : %{point}',
+    assignPoint: 'Attribuer\u00A0: %{point}',
     typed: 'Saisie',
     wifiScales: 'Balances sur ce wifi',
     otherScales: 'Autres balances',
     searching: 'Recherche…',
     lastSeen: 'Vue %{time}',
     needsProtocol: 'Touchez pour choisir son protocole',
-    choosePoint: 'Sous quel point se trouve cette balance ?',
+    choosePoint: 'Sous quel point se trouve cette balance\u00A0?',
     nowAt: 'sous %{point}',
     source: 'Origine de la masse',
     sources: {
@@ -57,9 +57,9 @@ export const scales: Messages['scales'] = {
       manual: 'Saisir',
     },
     sourceHints: {
-      scale: 'Un doute ? Appuyez sur le plateau et regardez quelle masse varie.',
+      scale: 'Un doute\u00A0? Appuyez sur le plateau et regardez quelle masse varie.',
       manual:
-        'Précisez la balance que vous lisez : le rapport indiquera son numéro de série et sa date d’étalonnage.',
+        'Précisez la balance que vous lisez\u00A0: le rapport indiquera son numéro de série et sa date d’étalonnage.',
     },
     typeWithoutScale: 'Saisir sans préciser de balance',
     empty:
@@ -67,12 +67,12 @@ export const scales: Messages['scales'] = {
     emptyHint:
       'Vérifiez que le wifi du téléphone est activé et que les balances sont allumées. Le réseau n’a pas besoin d’Internet.',
     enterManually: 'Saisir les masses à la main',
-    calibrationOverdue: '%{name} : étalonnage échu. Le rapport le mentionnera.',
+    calibrationOverdue: '%{name}\u00A0: étalonnage échu. Le rapport le mentionnera.',
     updateCalibration: 'Mettre la date à jour',
     manualEntry: 'Saisie manuelle',
     manualEntryHint: 'Saisissez vous-même chaque masse',
     manualFootnote: 'Touchez un point pour préciser la balance sur laquelle vous le lisez.',
-    startHint: '%{point} : attribuez une balance ou saisissez la masse',
+    startHint: '%{point}\u00A0: attribuez une balance ou saisissez la masse',
     start: 'Commencer la pesée',
   },
   add: {
@@ -90,7 +90,7 @@ export const scales: Messages['scales'] = {
       invalidPort: 'Le port est un nombre entier de 1 à 65535.',
       conflictingPorts: 'L’adresse ci-dessus se termine par un autre port. N’en gardez qu’un.',
       taken:
-        '« %{name} » a déjà cette adresse. Pour la remplacer, oubliez-la d’abord dans les réglages.',
+        '«\u00A0%{name}\u00A0» a déjà cette adresse. Pour la remplacer, oubliez-la d’abord dans les réglages.',
     },
     liveWeight: 'Masse en direct',
     noWeight: 'Aucune masse reçue',
@@ -106,7 +106,7 @@ export const scales: Messages['scales'] = {
     },
     protocol: 'Protocole',
     protocolWarning:
-      'Consultez la notice de l’indicateur : les commandes d’un autre protocole peuvent le tarer ou le réinitialiser.',
+      'Consultez la notice de l’indicateur\u00A0: les commandes d’un autre protocole peuvent le tarer ou le réinitialiser.',
     defaultName: 'Balance %{number}',
     keep: 'Garder cette balance',
     keepHint: 'Possible dès qu’une masse s’affiche',
@@ -119,7 +119,7 @@ export const scales: Messages['scales'] = {
     emptyMessage:
       'Une balance est mémorisée dès que vous l’attribuez dans une pesée. Vous pouvez aussi en ajouter une maintenant.',
     noCalibration: 'Étalonnage non renseigné',
-    calibrationDue: 'Étalonnée jusqu’au %{date}',
+    calibrationDue: 'À étalonner le %{date}',
     calibrationExpired: 'Étalonnage échu le %{date}',
   },
   details: {
@@ -132,7 +132,7 @@ export const scales: Messages['scales'] = {
     connection: 'Connexion',
     readByEyeHint: 'Vous saisissez ses masses, et le rapport la mentionne',
     forgetScale: 'Oublier cette balance',
-    forgetTitle: 'Oublier %{name} ?',
+    forgetTitle: 'Oublier %{name}\u00A0?',
     forgetMessage:
       'Son adresse et sa date d’étalonnage seront supprimées, et les pesées en cours ne la mentionneront plus. Les rapports enregistrés ne changent pas.',
     forget: 'Oublier',

@@ -32,11 +32,11 @@ export const templates: Messages['templates'] = {
     restore: 'Rétablir',
     restoreNamed: 'Rétablir %{name}',
     deleteNamed: 'Supprimer %{name}',
-    deleteTitle: 'Supprimer « %{name} » ?',
+    deleteTitle: 'Supprimer «\u00A0%{name}\u00A0»\u00A0?',
     deleteMessage: 'Aucune pesée n’utilise ce modèle. Cette action est définitive.',
-    usedTitle: '« %{name} » est utilisé',
+    usedTitle: '«\u00A0%{name}\u00A0» est utilisé',
     usedMessage:
-      'Une pesée utilise ce modèle : il ne peut pas être supprimé. Masquez-le plutôt : vos rapports restent intacts et vous pourrez le rétablir.',
+      'Une pesée utilise ce modèle\u00A0: il ne peut pas être supprimé. Masquez-le plutôt\u00A0: vos rapports restent intacts et vous pourrez le rétablir.',
     saved: 'Modèle enregistré',
     deleted: 'Modèle supprimé',
     hidden: 'Modèle masqué',
@@ -82,7 +82,7 @@ export const templates: Messages['templates'] = {
   },
   editor: {
     optional: 'Facultatif',
-    datumPlaceholder: 'Par exemple : face avant de la cloison pare-feu',
+    datumPlaceholder: 'Par exemple\u00A0: face avant de la cloison pare-feu',
     armsHint: 'Mesurez chaque bras depuis la référence. En avant de la référence, il est négatif.',
     chordHint:
       'Le bord d’attaque se mesure depuis la référence. Sans ces deux valeurs, le % CMA n’est pas calculé.',
@@ -95,7 +95,7 @@ export const templates: Messages['templates'] = {
       'Ces valeurs donnent la charge utile et préremplissent les corrections de carburant.',
     citationKept:
       'Ce modèle cite les sources de celui dont il est la copie. Modifier une valeur ou la référence retire cette citation.',
-    hasErrors: 'Non enregistré : corrigez les champs signalés.',
+    hasErrors: 'Non enregistré\u00A0: corrigez les champs signalés.',
   },
   points: {
     count: '%{pointCount} sur %{max}',
@@ -113,7 +113,7 @@ export const templates: Messages['templates'] = {
   },
   diagram: {
     title: 'À l’échelle (%{unit})',
-    description: 'Schéma, de l’avant vers l’arrière : %{marks}',
+    description: 'Schéma, de l’avant vers l’arrière\u00A0: %{marks}',
     forward: 'Avant',
     aft: 'Arrière',
     chord: 'CMA',
@@ -129,8 +129,8 @@ export const templates: Messages['templates'] = {
     toMeasure: 'À mesurer',
     armsToMeasure:
       'Mesurez les bras sur l’aéronef. L’application les demande au début de la pesée.',
-    noChord: 'Aucune corde connue : le % CMA n’est pas calculé.',
-    noLimits: 'Aucune limite connue : le centrage n’est pas contrôlé.',
+    noChord: 'Aucune corde connue\u00A0: le % CMA n’est pas calculé.',
+    noLimits: 'Aucune limite connue\u00A0: le centrage n’est pas contrôlé.',
     sourceType: {
       primary: 'Document du constructeur',
       quoted: 'Cite un document officiel',

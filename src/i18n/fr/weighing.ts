@@ -4,7 +4,7 @@ export const weighing: Messages['weighing'] = {
   notFound: 'Cette pesée a été abandonnée',
   alreadySaved: 'Le rapport de cette pesée est enregistré',
   discard: {
-    title: 'Abandonner cette pesée ?',
+    title: 'Abandonner cette pesée\u00A0?',
     message: 'Ses relevés, corrections et photos seront supprimés.',
   },
 
@@ -13,7 +13,7 @@ export const weighing: Messages['weighing'] = {
     aircraft: 'Identification',
     conditions: 'Conditions',
     template: 'Modèle',
-    chooseTemplate: 'Choisir une marque et un modèle',
+    chooseTemplate: 'Marque et modèle',
     templateNote: 'Le modèle fournit les points de pesée, la référence et les limites.',
     templateRequired: 'Choisissez un modèle pour continuer.',
     registration: 'Immatriculation',
@@ -30,14 +30,20 @@ export const weighing: Messages['weighing'] = {
     recentAircraftNote:
       'En choisir un reprend son modèle, son numéro de série, son exploitant et ses bras de levier.',
     changeTemplate: {
-      title: 'Changer de modèle ?',
+      title: 'Changer de modèle\u00A0?',
       message: 'Les bras de levier, relevés et corrections de cette pesée seront effacés.',
       confirm: 'Changer de modèle',
     },
   },
+  nextSteps: {
+    label: 'Étapes suivantes',
+    scales: { title: 'Connecter les balances', note: 'Par wifi, ou en saisie manuelle' },
+    live: { title: 'Relever les masses', note: 'Dès que les balances sont stables' },
+    result: { title: 'Émettre le rapport', note: 'Avec corrections, photos et centrage' },
+  },
   arms: {
     title: 'Bras de levier',
-    armOf: 'Bras : %{point}',
+    armOf: 'Bras\u00A0: %{point}',
     toMeasure: 'À mesurer',
     required: 'Mesurez ce bras de levier et saisissez-le.',
     signNote: 'Mesuré depuis la référence. Négatif en avant de celle-ci.',
@@ -56,7 +62,7 @@ export const weighing: Messages['weighing'] = {
     apply: 'Utiliser ces bras',
     misplaced: {
       nose: 'Le point avant n’est pas en avant des points principaux. Vérifiez les signes.',
-      tail: 'Le point arrière n’est pas en arrière des points principaux. Vérifiez les signes.',
+      tail: 'Le point de queue n’est pas en arrière des points principaux. Vérifiez les signes.',
     },
   },
   live: {
@@ -65,18 +71,18 @@ export const weighing: Messages['weighing'] = {
     capturedNote:
       'Les valeurs relevées sont conservées tant que vous ne modifiez pas un point et ne relevez pas à nouveau.',
     showCaptured: 'Voir les valeurs relevées',
-    editNote: 'Si vous modifiez une valeur, le rapport indique « %{notice} ».',
+    editNote: 'Si vous modifiez une valeur, le rapport indique «\u00A0%{notice}\u00A0».',
   },
   tile: {
     tare: 'Tare %{weight}',
     net: 'Net %{weight}',
     typeGross: 'Saisir la masse lue',
-    weightOf: 'Masse : %{point}',
+    weightOf: 'Masse\u00A0: %{point}',
     zeroTare: 'Zéro/tare',
     setTare: 'Tarer',
-    reconnect: 'Reconnecter',
+    reconnect: 'Réessayer',
     typeIt: 'Saisir',
-    assign: 'Affecter',
+    assign: 'Attribuer',
   },
   status: {
     stable: 'Stable',
@@ -84,27 +90,27 @@ export const weighing: Messages['weighing'] = {
     connecting: 'Connexion',
     lost: 'Signal perdu',
     overload: 'Surcharge',
-    underload: 'Sous-charge',
+    underload: 'Sous le zéro',
     unassigned: 'Sans balance',
     netMode: 'Mode net',
     zero: { refused: 'Zéro refusé', unsupported: 'Zéro sur l’indicateur' },
   },
   errors: {
-    negativeNet: 'Masse nette négative : vérifiez la tare.',
+    negativeNet: 'Masse nette négative\u00A0: vérifiez la tare.',
     tooHeavy: 'Un point accepte au plus %{max}.',
     tareRequired: 'Saisissez la tare, ou 0 s’il n’y en a pas.',
     tareNegative: 'Une tare ne peut pas être négative.',
   },
   blocked: {
-    unassigned: '%{point} : affectez une balance ou saisissez la masse.',
-    empty: '%{point} : saisissez la masse.',
-    connecting: '%{point} : connexion à la balance…',
-    unstable: '%{point} : en attente d’une masse stable…',
-    lost: '%{point} : signal perdu. Reconnectez la balance ou saisissez la masse.',
-    overload: '%{point} : la balance est en surcharge.',
-    underload: '%{point} : la balance est sous zéro. Mettez-la à zéro à vide.',
-    negativeNet: '%{point} : la masse nette est négative.',
-    tooHeavy: '%{point} : la masse est trop élevée.',
+    unassigned: '%{point}\u00A0: attribuez une balance ou saisissez la masse.',
+    empty: '%{point}\u00A0: saisissez la masse.',
+    connecting: '%{point}\u00A0: connexion à la balance…',
+    unstable: '%{point}\u00A0: en attente d’une masse stable…',
+    lost: '%{point}\u00A0: signal perdu. Réessayez ou saisissez la masse.',
+    overload: '%{point}\u00A0: la balance est en surcharge.',
+    underload: '%{point}\u00A0: la balance est sous le zéro. Mettez-la à zéro à vide.',
+    negativeNet: '%{point}\u00A0: la masse nette est négative.',
+    tooHeavy: '%{point}\u00A0: la masse est trop élevée.',
     noTotal: 'La masse totale doit être supérieure à 0.',
     missingArm: 'Il manque un bras de levier. Saisissez-le à l’étape Aéronef.',
   },
@@ -116,10 +122,10 @@ export const weighing: Messages['weighing'] = {
     type: 'Saisir la tare',
     explanation:
       'La tare est ce qui repose sur la balance sans faire partie de l’aéronef, comme les cales.',
-    noWeight: '%{point} : aucune masse à prendre comme tare.',
+    noWeight: '%{point}\u00A0: aucune masse à prendre comme tare.',
     underLoad: {
-      zeroTitle: 'Mettre à zéro une balance chargée ?',
-      tareTitle: 'Prendre cette charge comme tare ?',
+      zeroTitle: 'Mettre à zéro une balance chargée\u00A0?',
+      tareTitle: 'Prendre cette charge comme tare\u00A0?',
       zeroConfirm: 'Mettre à zéro',
       tareConfirm: 'Prendre comme tare',
       message: '%{point} indique %{weight}. Cette masse sera exclue du résultat.',
@@ -128,20 +134,21 @@ export const weighing: Messages['weighing'] = {
     },
     zeroFailure: {
       refused:
-        '%{point} : la balance a refusé la mise à zéro. Videz-la, laissez-la se stabiliser et réessayez.',
+        '%{point}\u00A0: la balance a refusé la mise à zéro. Videz-la, laissez-la se stabiliser et réessayez.',
       unsupported:
-        '%{point} : cette balance ne se met pas à zéro depuis l’application. Utilisez la touche zéro de l’indicateur.',
+        '%{point}\u00A0: cette balance ne se met pas à zéro depuis l’application. Utilisez la touche zéro de l’indicateur.',
     },
   },
   checks: {
     title: 'À vérifier avant de relever',
     confirm: 'Relever quand même',
-    zeroPoint: '%{point} indique %{weight}. L’aéronef repose-t-il sur ce point ?',
+    zeroPoint: '%{point} indique %{weight}. L’aéronef repose-t-il sur ce point\u00A0?',
     lateralImbalance:
-      'La gauche (%{left}) et la droite (%{right}) diffèrent de plus de 10 %. Vérifiez la mise à niveau et les balances.',
+      'La gauche (%{left}) et la droite (%{right}) diffèrent de plus de 10\u00A0%. Vérifiez la mise à niveau et les balances.',
     doubleTare:
-      '%{point} : l’indicateur est en mode net et l’application a aussi une tare. Les deux seront déduites.',
-    calibrationOverdue: 'L’étalonnage de %{scale} a expiré le %{date}. Le rapport le mentionnera.',
+      '%{point}\u00A0: l’indicateur est en mode net et l’application a aussi une tare. Les deux seront déduites.',
+    calibrationOverdue:
+      'L’étalonnage de %{scale} est échu depuis le %{date}. Le rapport le mentionnera.',
   },
   result: {
     title: 'Résultat',
@@ -150,12 +157,12 @@ export const weighing: Messages['weighing'] = {
     editValues: 'Modifier',
     saveReport: 'Enregistrer le rapport',
     recapture: 'Repeser',
-    recaptureTitle: 'Peser à nouveau ?',
+    recaptureTitle: 'Peser à nouveau\u00A0?',
     recaptureMessage:
       'Les masses relevées sur les balances seront effacées. Les tares, masses saisies, corrections et photos sont conservées.',
     signer: 'Pesée effectuée par',
     noSigner: 'Ajoutez votre nom et votre numéro de licence',
-    supersedes: 'Annule et remplace le n° %{number}',
+    supersedes: 'Annule et remplace le n°\u00A0%{number}',
     incompleteDetails: 'Un renseignement ou un bras de levier est manquant ou trop long',
   },
 };

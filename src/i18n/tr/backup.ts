@@ -53,7 +53,7 @@ export const backup: Messages['backup'] = {
   task: {
     plan: 'Kayıtlar ve dosyalar sayılıyor…',
     create: 'Yedek yazılıyor…',
-    inspect: 'Dosya denetleniyor…',
+    inspect: 'Dosya kontrol ediliyor…',
     restore: 'PDF’ler ve fotoğraflar kopyalanıyor…',
     commit: 'Kayıtlar ekleniyor…',
     cancel: 'İptal ediliyor…',
@@ -67,7 +67,7 @@ export const backup: Messages['backup'] = {
   },
   records: {
     reports: 'Raporlar',
-    unfinishedWeighings: 'Bitmemiş tartımlar',
+    unfinishedWeighings: 'Devam eden tartımlar',
     templates: 'Şablonlar',
     scales: 'Teraziler',
     files: 'PDF ve görseller',

@@ -73,7 +73,8 @@ export const balance: Messages['balance'] = {
   },
   mismatch: {
     fuelUnset: 'Yakıt durumu seçilmediği için bu bir boş ağırlık değildir.',
-    usableFuel: 'Uçaktaki kullanılabilir yakıt çıkarılmadığı için bu bir boş ağırlık değildir.',
+    usableFuel:
+      'Hava aracındaki kullanılabilir yakıt çıkarılmadığı için bu bir boş ağırlık değildir.',
     unusableFuel: 'Boşaltılan kullanılamayan yakıt eklenmediği için bu bir boş ağırlık değildir.',
     oil: 'Boşaltılan yağ eklenmediği için bu bir boş ağırlık değildir.',
     unexpectedFuel: '“%{correction}” yakıt durumuyla (%{state}) uyuşmuyor.',

@@ -2,7 +2,7 @@ import type { Messages } from '../en';
 
 export const history: Messages['history'] = {
   reportCount: { one: '1 rapor', other: '%{formattedCount} rapor' },
-  reportNumber: 'No %{number}',
+  reportNumber: 'No. %{number}',
   superseded: 'Yenisi var',
   sharedNumber: 'Yinelenen numara',
   empty: { title: 'Kayıtlı rapor yok', message: 'Kaydettiğiniz her rapor burada saklanır.' },

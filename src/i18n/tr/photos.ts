@@ -10,7 +10,7 @@ export const photos: Messages['photos'] = {
   readOnly: 'Fotoğraf yalnızca devam eden bir tartıma eklenebilir',
   camera: {
     title: 'Fotoğraf %{number} / %{max}',
-    hint: 'Uçağın tamamı için telefonu yan çevirin',
+    hint: 'Hava aracının tamamı için telefonu yan çevirin',
     shutter: 'Fotoğraf çek',
     retake: 'Yeniden çek',
     use: 'Fotoğrafı kullan',

@@ -131,7 +131,7 @@ export const scales: Messages['scales'] = {
     forgetScale: 'Bu teraziyi unut',
     forgetTitle: '%{name} unutulsun mu?',
     forgetMessage:
-      'Adresi ve kalibrasyon tarihi silinir, tamamlanmamış tartımlarda artık belirtilmez. Kayıtlı raporlar değişmez.',
+      'Adresi ve kalibrasyon tarihi silinir, devam eden tartımlarda artık belirtilmez. Kayıtlı raporlar değişmez.',
     forget: 'Unut',
   },
 };

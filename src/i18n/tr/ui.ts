@@ -12,7 +12,7 @@ export const ui: Messages['ui'] = {
   loading: 'Yükleniyor',
   loadFailed: { title: 'Yüklenemedi', message: 'Kayıtlarınızda değişiklik yapılmadı.' },
   step: 'Adım %{current} / %{total}',
-  switchUnits: { metric: 'Metrik birimlere geçer', imperial: 'İngiliz birimlerine geçer' },
+  switchUnits: { metric: 'Metrik birimlere geçer', imperial: 'Emperyal birimlere geçer' },
   invalidValue: 'Bu değeri kontrol edin.',
   number: {
     character: 'Harf veya simge olmadan yalnızca sayıyı yazın.',

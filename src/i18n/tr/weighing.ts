@@ -34,6 +34,12 @@ export const weighing: Messages['weighing'] = {
       confirm: 'Şablonu değiştir',
     },
   },
+  nextSteps: {
+    label: 'Sonraki adımlar',
+    scales: { title: 'Terazileri bağlayın', note: 'Wifi ile veya ağırlıkları elle girerek' },
+    live: { title: 'Değerleri alın', note: 'Tüm teraziler kararlı olduğunda' },
+    result: { title: 'Raporu düzenleyin', note: 'Düzeltmeler, fotoğraflar ve CG ile' },
+  },
   arms: {
     title: 'Kollar',
     armOf: '%{point} kolu',

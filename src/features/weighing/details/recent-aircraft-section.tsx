@@ -8,6 +8,8 @@ import type { Weighing } from '@/domain/weighing';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
 
+import { NextStepsSection } from './next-steps-section';
+
 interface RecentAircraftSectionProps {
   /** Narrows the list as the user types. */
   registration: string;
@@ -17,12 +19,12 @@ interface RecentAircraftSectionProps {
 export function RecentAircraftSection({
   registration,
   onSelect,
-}: RecentAircraftSectionProps): ReactElement | null {
+}: RecentAircraftSectionProps): ReactElement {
   const { t, language } = useTranslation();
   const lastWeighings = useDatabaseQuery(['reports', 'recentAircraft', registration], (database) =>
     listRecentAircraft(database, registration),
   );
-  if (lastWeighings.length === 0) return null;
+  if (lastWeighings.length === 0) return <NextStepsSection />;
 
   return (
     <Section
@@ -33,11 +35,11 @@ export function RecentAircraftSection({
         {lastWeighings.map((weighing) => (
           <Row
             key={weighing.id}
-            icon="airplane"
+            icon="airplane-outline"
             title={weighing.registration}
             subtitle={[
               getAircraftName(weighing.templateSnapshot, language),
-              formatDate(weighing.performedAt, 'shortDate', language),
+              formatDate(weighing.performedAt, 'shortDate', language).replace(/ /g, '\u00A0'),
             ].join(' · ')}
             onPress={() => onSelect(weighing)}
           />
