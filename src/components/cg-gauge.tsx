@@ -45,7 +45,7 @@ export function CgGauge({ weighing, cgLength, format }: CgGaugeProps): ReactElem
       aria-label={t('balance.gauge', { from: joinFigure(start), to: joinFigure(end) })}
     >
       <View style={styles.axis}>
-        <View style={[styles.track, { backgroundColor: colors.control }]}>
+        <View style={[styles.track, { backgroundColor: colors.border }]}>
           <View
             style={[
               styles.range,
@@ -61,10 +61,10 @@ export function CgGauge({ weighing, cgLength, format }: CgGaugeProps): ReactElem
         )}
       </View>
       <View style={styles.labels}>
-        <Text variant="secondary" tone="tertiary" align="center" style={styles.label}>
+        <Text variant="tableFigure" tone="tertiary" align="center" style={styles.label}>
           {hasLimits ? t('balance.forwardLimit', { value: start.value }) : joinFigure(start)}
         </Text>
-        <Text variant="secondary" tone="tertiary" align="center" style={styles.label}>
+        <Text variant="tableFigure" tone="tertiary" align="center" style={styles.label}>
           {hasLimits ? t('balance.aftLimit', { value: end.value }) : joinFigure(end)}
         </Text>
       </View>

@@ -20,6 +20,8 @@ export interface Palette {
   onAccent: string;
   success: string;
   warning: string;
+  /** Legible amber text on a light surface is brown, and a tint of it would be grey. */
+  warningTint: string;
   danger: string;
   /** A card in an error state, such as the tile of a lost scale. */
   dangerCard: string;
@@ -45,6 +47,7 @@ export const palettes: Record<ColorScheme, Palette> = {
     onAccent: '#04182A',
     success: '#5FD083',
     warning: '#F2B04A',
+    warningTint: '#F2B04A26',
     danger: '#FF7A80',
     dangerCard: '#361417',
     switchTrack: '#33373D',
@@ -66,6 +69,7 @@ export const palettes: Record<ColorScheme, Palette> = {
     onAccent: '#FFFFFF',
     success: '#17692F',
     warning: '#8A5200',
+    warningTint: '#FFB82E33',
     danger: '#B3202A',
     dangerCard: '#FDEEEF',
     switchTrack: '#C3C8D0',
@@ -78,5 +82,6 @@ export const palettes: Record<ColorScheme, Palette> = {
 /** The colours of a badge, an icon square or a notice. */
 export function getToneColors(palette: Palette, tone: Tone): { foreground: string; tint: string } {
   if (tone === 'neutral') return { foreground: palette.textSecondary, tint: palette.control };
+  if (tone === 'warning') return { foreground: palette.warning, tint: palette.warningTint };
   return { foreground: palette[tone], tint: palette[tone] + palette.tintAlpha };
 }

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { getToneColors, radius, sizes, spacing, useTheme, type Palette } from '@/theme';
+import { getToneColors, radius, sizes, spacing, typography, useTheme, type Palette } from '@/theme';
 
 import { Icon, type IconName } from './icon';
 import { getTextColor, Text, type TextTone } from './text';
@@ -82,6 +82,7 @@ export function Button({
         variant={size === 'large' ? 'button' : compactTextVariant}
         tone={tone}
         align="center"
+        maxFontSizeMultiplier={typography.button.maxFontScale}
         style={styles.label}
       >
         {label}

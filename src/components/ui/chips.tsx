@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTranslation } from '@/i18n/use-translation';
 import { getToneColors, sizes, spacing, useTheme } from '@/theme';
@@ -28,7 +28,7 @@ function Pill({ label, isActive, surface, leadingIcon, trailingIcon }: PillProps
   return (
     <View style={[styles.pill, pillColors]}>
       {leadingIcon && <Icon name={leadingIcon} size={14} tone={tone} />}
-      <Text variant="secondaryStrong" tone={tone} style={styles.label}>
+      <Text variant="secondaryStrong" tone={tone} align="center" style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={14} tone={tone} />}
@@ -40,6 +40,9 @@ function Pill({ label, isActive, surface, leadingIcon, trailingIcon }: PillProps
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.row}>{children}</View>;
 }
+
+/** Gives two equal columns on a phone, so that no choice wraps alone or moves with its tick. */
+const MIN_CHOICE_WIDTH = 120;
 
 interface ChoiceChipsProps<Value> extends FieldProps {
   options: readonly Choice<Value>[];
@@ -56,6 +59,7 @@ export function ChoiceChips<Value extends string | number>({
   onClear,
   ...fieldProps
 }: ChoiceChipsProps<Value>): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Field {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label} style={styles.row}>
@@ -68,7 +72,7 @@ export function ChoiceChips<Value extends string | number>({
               aria-checked={isSelected}
               aria-label={option.label}
               onPress={() => (isSelected ? onClear?.() : onChange(option.value))}
-              style={styles.target}
+              style={[styles.target, { flexGrow: 1, flexBasis: MIN_CHOICE_WIDTH * fontScale }]}
             >
               <Pill
                 label={option.label}
@@ -133,6 +137,7 @@ const styles = StyleSheet.create({
   },
   target: { minWidth: sizes.touchTarget, maxWidth: '100%', paddingVertical: TARGET_PADDING },
   pill: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -38,7 +38,7 @@ export function Notice({
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map((action) => (
-              <Button key={action.label} variant="text" {...action} />
+              <Button key={action.label} variant="text" style={styles.action} {...action} />
             ))}
           </View>
         )}
@@ -50,6 +50,7 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: radius.card },
   body: { flex: 1, gap: 2 },
+  action: { justifyContent: 'flex-start' },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

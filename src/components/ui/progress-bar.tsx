@@ -22,7 +22,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.control }]}
+      style={[styles.track, { backgroundColor: colors.switchTrack }]}
     >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors.accent }]} />
     </View>
@@ -50,7 +50,7 @@ export function StepProgress({ current, total }: StepProgressProps): ReactElemen
           key={index}
           style={[
             styles.step,
-            { backgroundColor: index < current ? colors.accent : colors.control },
+            { backgroundColor: index < current ? colors.accent : colors.switchTrack },
           ]}
         />
       ))}
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.xs,
     marginHorizontal: spacing.lg,
-    marginBottom: spacing.xs,
+    marginBottom: spacing.sm,
   },
   step: { flex: 1, height: 3, borderRadius: radius.pill },
 });

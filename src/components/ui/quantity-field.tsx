@@ -4,7 +4,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { getUnitSymbol } from '@/domain/units';
 import type { Translate } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/use-translation';
-import { fontFamilies, sizes, spacing, typography, useTheme } from '@/theme';
+import { fontFamilies, sizes, spacing, typography } from '@/theme';
 
 import { Button, ButtonRow } from './button';
 import { Field, FieldBox, type FieldProps } from './field';
@@ -24,7 +24,7 @@ export interface QuantityFieldProps extends FieldProps, QuantityInputProps {
   onBlur?: () => void;
   /** Adds a ± control, because the decimal keypad has no minus key. */
   isSigned?: boolean;
-  /** `tile` is large and borderless, and leaves the label to the tile. */
+  /** `tile` is large, and leaves the label to the tile. */
   variant?: 'default' | 'tile';
   placeholder?: string;
   autoFocus?: boolean;
@@ -51,7 +51,6 @@ export function QuantityField({
   ...fieldProps
 }: QuantityFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const { text, failure, changeText, finishEditing } = useQuantityInput(
@@ -71,13 +70,7 @@ export function QuantityField({
   return (
     <View style={[styles.container, style]}>
       <Field isLabelHidden={isTile} {...fieldProps} error={message}>
-        <FieldBox
-          hasError={Boolean(message)}
-          isFocused={isFocused}
-          style={
-            isTile && [styles.tileBox, !message && !isFocused && { borderColor: colors.border }]
-          }
-        >
+        <FieldBox hasError={Boolean(message)} isFocused={isFocused}>
           {isSigned && (
             <Touchable
               aria-label={t('ui.number.changeSign')}
@@ -111,7 +104,11 @@ export function QuantityField({
             }}
             style={[styles.input, isSigned && styles.signedInput]}
           />
-          <Text variant="secondaryStrong" tone="tertiary" style={!isTile && styles.unit}>
+          <Text
+            variant="secondaryStrong"
+            tone="tertiary"
+            style={isTile ? styles.tileUnit : styles.unit}
+          >
             {unit}
           </Text>
         </FieldBox>
@@ -149,11 +146,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   unit: { paddingRight: spacing.md },
-  tileBox: {
-    minHeight: sizes.touchTarget,
-    backgroundColor: 'transparent',
-    borderRadius: 0,
-    borderWidth: 0,
-    borderBottomWidth: 2,
-  },
+  tileUnit: { paddingRight: spacing.sm },
 });

@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
   side: { flexDirection: 'row', flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget },
   trailing: { justifyContent: 'flex-end' },
   occupied: { minWidth: 2 * sizes.touchTarget },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -56,14 +56,17 @@ const HEADER_HEIGHT = 34;
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
+    paddingVertical: spacing.xs,
     minHeight: HEADER_HEIGHT,
     zIndex: 1,
   },
   label: { flexGrow: 1, flexShrink: 1 },
   trailingText: { flexShrink: 1 },
   // The touch target overhangs the header, so that an action does not make it taller.
-  action: { marginVertical: (HEADER_HEIGHT - sizes.touchTarget) / 2 },
+  action: { marginVertical: (HEADER_HEIGHT - sizes.touchTarget) / 2 - spacing.xs },
   content: { gap: spacing.sm },
 });

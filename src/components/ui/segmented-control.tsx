@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, sizes, spacing, useTheme } from '@/theme';
 
@@ -26,6 +26,8 @@ export function SegmentedControl<Value extends string | number>({
   ...fieldProps
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  // With larger text, segments take their labels' widths and wrap, so that no word is broken.
+  const { fontScale } = useWindowDimensions();
   return (
     <Field {...fieldProps}>
       <View
@@ -41,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => (isSelected ? undefined : onChange(option.value))}
-              style={styles.segment}
+              style={[styles.segment, { flexBasis: fontScale > 1 ? 'auto' : 0 }]}
             >
               <View style={[styles.thumb, isSelected && { backgroundColor: colors.raisedControl }]}>
                 <Text
@@ -63,8 +65,8 @@ export function SegmentedControl<Value extends string | number>({
 const THUMB_INSET = 3;
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.control },
-  segment: { flex: 1, minHeight: sizes.touchTarget, padding: THUMB_INSET },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
+  segment: { flexGrow: 1, maxWidth: '100%', minHeight: sizes.touchTarget, padding: THUMB_INSET },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -5,7 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/i18n/use-translation';
-import { spacing, useTheme } from '@/theme';
+import { spacing, typography, useTheme } from '@/theme';
 
 import { IconButton } from './icon-button';
 import { StepProgress, type StepProgressProps } from './progress-bar';
@@ -63,7 +63,7 @@ export function StackScreen({
       />
       {step && <StepProgress {...step} />}
       <ScreenBody
-        paddingTop={spacing.sm}
+        paddingTop={step ? spacing.xs : spacing.sm}
         paddingBottom={spacing.lg + (footer ? 0 : bottomInset)}
         footerHeight={footer ? footerHeight - keyboardOverlap : 0}
         {...bodyProps}
@@ -82,7 +82,13 @@ export function StackScreen({
             ]}
           >
             {footerHint ? (
-              <Text aria-live="polite" variant="secondary" tone={footerHintTone} align="center">
+              <Text
+                aria-live="polite"
+                maxFontSizeMultiplier={typography.caption.maxFontScale}
+                variant="secondary"
+                tone={footerHintTone}
+                align="center"
+              >
                 {footerHint}
               </Text>
             ) : null}

@@ -1,10 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
 import { Figure, type FigureProps } from './figure';
 import { Text } from './text';
+
+const MAX_LINE_STAT_COUNT = 3;
+const MIN_PAIRED_WIDTH = 132;
 
 /** A small capital label above a figure. A headline's label takes the accent colour. */
 export function Stat({ label, ...figureProps }: FigureProps & { label: string }): ReactElement {
@@ -18,9 +21,22 @@ export function Stat({ label, ...figureProps }: FigureProps & { label: string })
   );
 }
 
-/** Spreads stats across a line, and wraps them when they do not fit. */
+/** Spreads up to three stats across a line, and wraps them when they do not fit. More form pairs. */
 export function StatRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+  const { fontScale } = useWindowDimensions();
+  const pairStyle = { flexGrow: 1, flexBasis: MIN_PAIRED_WIDTH * fontScale };
+  const stats = Children.toArray(children);
+  return (
+    <View style={styles.row}>
+      {stats.length <= MAX_LINE_STAT_COUNT
+        ? children
+        : stats.map((stat, index) => (
+            <View key={index} style={pairStyle}>
+              {stat}
+            </View>
+          ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

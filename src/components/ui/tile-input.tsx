@@ -6,7 +6,7 @@ import { fontFamilies, spacing, typography } from '@/theme';
 import { Input } from './input';
 import { fitFontSize } from './text-metrics';
 
-const MIN_FONT_SIZE = 15;
+const MIN_FONT_SIZE = 13;
 
 /** An input in the type of a tile's figure. It shrinks, so that no digit scrolls out of view. */
 export function TileInput({ style, ...inputProps }: ComponentProps<typeof Input>): ReactElement {
@@ -16,12 +16,12 @@ export function TileInput({ style, ...inputProps }: ComponentProps<typeof Input>
     <Input
       {...inputProps}
       allowFontScaling={false}
-      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width - spacing.xs)}
+      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width - spacing.sm - spacing.xs)}
       style={[style, styles.input, { fontSize: Math.max(fontSize, MIN_FONT_SIZE) }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  input: { fontFamily: fontFamilies.bold, paddingLeft: 0, letterSpacing: -0.6 },
+  input: { fontFamily: fontFamilies.bold, paddingLeft: spacing.sm, letterSpacing: -0.6 },
 });

@@ -19,9 +19,9 @@ import { useBackup } from './use-backup';
 import { useCancellableTask } from './use-cancellable-task';
 
 const CONTENTS = [
-  { key: 'reports', icon: 'document-text' },
-  { key: 'library', icon: 'airplane' },
-  { key: 'settings', icon: 'settings' },
+  { key: 'reports', icon: 'document-text-outline' },
+  { key: 'library', icon: 'airplane-outline' },
+  { key: 'settings', icon: 'settings-outline' },
 ] as const;
 
 export function BackupScreen(): ReactElement {
@@ -67,7 +67,7 @@ export function BackupScreen(): ReactElement {
       <Section label={t('backup.restore.title')}>
         <RowGroup>
           <Row
-            icon="download"
+            icon="download-outline"
             title={t('backup.restore.row')}
             subtitle={t('backup.restore.rowHint')}
             onPress={() => router.push('/settings/restore')}

@@ -11,6 +11,7 @@ import {
   FormTextField,
   navigateBack,
   Row,
+  RowBlock,
   RowGroup,
   Section,
   StackScreen,
@@ -82,23 +83,27 @@ export function ScaleDetailsScreen(): ReactElement {
       title={t(isNew ? 'scales.details.newTitle' : 'scales.details.title')}
       footer={<Button label={t('common.save')} onPress={handleSubmit(saveDetails)} />}
     >
-      <FormTextField control={control} name="name" label={t('scales.details.name')} />
-      <FormTextField
-        control={control}
-        name="serialNumber"
-        label={t('scales.details.serialNumber')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <DateField
-        mode="date"
-        label={t('scales.details.calibrationDue')}
-        hint={t('scales.details.calibrationHint')}
-        placeholder={t('common.notRecorded')}
-        value={calibration.value === null ? null : parseISO(calibration.value).getTime()}
-        onChange={(date) => calibration.onChange(toLocalDate(date))}
-        onClear={() => calibration.onChange(null)}
-      />
+      <RowGroup>
+        <RowBlock>
+          <FormTextField control={control} name="name" label={t('scales.details.name')} />
+          <FormTextField
+            control={control}
+            name="serialNumber"
+            label={t('scales.details.serialNumber')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <DateField
+            mode="date"
+            label={t('scales.details.calibrationDue')}
+            hint={t('scales.details.calibrationHint')}
+            placeholder={t('common.notRecorded')}
+            value={calibration.value === null ? null : parseISO(calibration.value).getTime()}
+            onChange={(date) => calibration.onChange(toLocalDate(date))}
+            onClear={() => calibration.onChange(null)}
+          />
+        </RowBlock>
+      </RowGroup>
       <Section label={t('scales.details.connection')}>
         <RowGroup>
           {addressText === null ? (

@@ -6,11 +6,11 @@ import { useTranslation } from '@/i18n/use-translation';
 import { getCountParameters } from '../format-amounts';
 
 const ICONS = {
-  reports: 'document-text',
-  unfinishedWeighings: 'hourglass',
-  templates: 'airplane',
-  scales: 'wifi',
-  files: 'images',
+  reports: 'document-text-outline',
+  unfinishedWeighings: 'hourglass-outline',
+  templates: 'airplane-outline',
+  scales: 'scale-outline',
+  files: 'images-outline',
 } satisfies Record<string, IconName>;
 
 interface CountRowProps {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChipRow, DateField, SearchField } from '@/components/ui';
 import type { DateRange, ReportFilter } from '@/db/repositories/report-list';
@@ -8,6 +8,8 @@ import { spacing } from '@/theme';
 
 import { DateFilterChip } from './date-filter-chip';
 import { TemplateFilterChip } from './template-filter-chip';
+
+const MIN_DATE_FIELD_WIDTH = 136;
 
 interface HistoryFiltersProps {
   filter: ReportFilter;
@@ -23,6 +25,8 @@ export function HistoryFilters({
   onDateFieldsToggle,
 }: HistoryFiltersProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const dateFieldStyle = { flexGrow: 1, flexBasis: MIN_DATE_FIELD_WIDTH * fontScale };
   const { from, to } = filter.dateRange;
 
   function changeDateRange(dateRange: DateRange, isEditing: boolean): void {
@@ -67,7 +71,7 @@ export function HistoryFilters({
             placeholder={t('ui.choose')}
             value={from}
             onChange={changeStart}
-            style={styles.dateField}
+            style={dateFieldStyle}
           />
           <DateField
             mode="date"
@@ -75,7 +79,7 @@ export function HistoryFilters({
             placeholder={t('ui.choose')}
             value={to}
             onChange={changeEnd}
-            style={styles.dateField}
+            style={dateFieldStyle}
           />
         </View>
       )}
@@ -85,6 +89,5 @@ export function HistoryFilters({
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  dateFields: { flexDirection: 'row', gap: spacing.sm },
-  dateField: { flex: 1 },
+  dateFields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

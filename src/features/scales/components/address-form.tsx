@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { Button, TextField } from '@/components/ui';
+import { Button, RowBlock, RowGroup, TextField } from '@/components/ui';
 import { parseScaleAddress } from '@/domain/parse-scale-address';
 import { formatScaleAddress, type ScaleAddress } from '@/domain/scale';
 import { useTranslation } from '@/i18n/use-translation';
-import { spacing } from '@/theme';
 
 import { getAddressText } from '../known-scales';
 import { useRememberedScales } from '../use-remembered-scales';
@@ -42,36 +41,36 @@ export function AddressForm({ onAddress, isSubmitted }: AddressFormProps): React
   }
 
   return (
-    <View style={styles.form}>
-      <TextField
-        label={t('scales.add.host')}
-        placeholder="192.168.4.1"
-        keyboardType="numbers-and-punctuation"
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={texts.host}
-        error={errors.host}
-        onChange={(text) => changeText({ host: text })}
-      />
-      <TextField
-        label={t('scales.add.port')}
-        hint={t('scales.add.portHint')}
-        keyboardType="number-pad"
-        value={texts.port}
-        error={errors.port}
-        onChange={(text) => changeText({ port: text })}
-        onSubmitEditing={submitAddress}
-      />
-      {!isSubmitted && (
-        <Button
-          variant="tinted"
-          icon="wifi"
-          label={t('scales.add.connect')}
-          onPress={submitAddress}
+    <RowGroup>
+      <RowBlock>
+        <TextField
+          label={t('scales.add.host')}
+          placeholder="192.168.4.1"
+          keyboardType="numbers-and-punctuation"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={texts.host}
+          error={errors.host}
+          onChange={(text) => changeText({ host: text })}
         />
-      )}
-    </View>
+        <TextField
+          label={t('scales.add.port')}
+          hint={t('scales.add.portHint')}
+          keyboardType="number-pad"
+          value={texts.port}
+          error={errors.port}
+          onChange={(text) => changeText({ port: text })}
+          onSubmitEditing={submitAddress}
+        />
+        {!isSubmitted && (
+          <Button
+            variant="tinted"
+            icon="wifi"
+            label={t('scales.add.connect')}
+            onPress={submitAddress}
+          />
+        )}
+      </RowBlock>
+    </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({ form: { gap: spacing.md } });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -7,10 +8,10 @@ import {
   createFormResolver,
   Dialog,
   FieldError,
+  Figure,
   FormQuantityField,
   getErrorMessage,
-  Stat,
-  StatRow,
+  Text,
 } from '@/components/ui';
 import { useUpdateWeighing } from '@/db/use-weighing';
 import {
@@ -23,6 +24,7 @@ import { formatQuantity } from '@/domain/format-quantity';
 import { resolveText } from '@/domain/language';
 import type { Weighing } from '@/domain/weighing';
 import { useTranslation } from '@/i18n/use-translation';
+import { spacing } from '@/theme';
 
 import { useWeighingFormat } from '../use-weighing-format';
 
@@ -79,20 +81,29 @@ export function ArmHelperDialog({ weighing, onClose }: ArmHelperDialogProps): Re
         quantity="length"
         format={format}
       />
-      <StatRow>
+      <View style={styles.arms}>
         {weighing.readings.map(({ id, pointLabel, position }) => (
-          <Stat
-            key={id}
-            size="small"
-            label={resolveText(pointLabel, language)}
-            value={null}
-            {...(measurements &&
-              formatQuantity(deriveArm(position, measurements), 'length', format))}
-          />
+          <View key={id} accessible style={styles.arm}>
+            <Text tone="secondary" style={styles.point}>
+              {resolveText(pointLabel, language)}
+            </Text>
+            <Figure
+              size="small"
+              value={null}
+              {...(measurements &&
+                formatQuantity(deriveArm(position, measurements), 'length', format))}
+            />
+          </View>
         ))}
-      </StatRow>
+      </View>
       {/* The failure's toast is drawn beneath the modal. */}
       {error && <FieldError message={getErrorMessage(error, t)} />}
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  arms: { gap: spacing.xs },
+  arm: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  point: { flex: 1 },
+});

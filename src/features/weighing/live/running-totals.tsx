@@ -57,4 +57,4 @@ export function RunningTotals({ weighing, balance }: RunningTotalsProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({ totals: { gap: spacing.md } });
+const styles = StyleSheet.create({ totals: { gap: spacing.md, paddingTop: spacing.xs } });

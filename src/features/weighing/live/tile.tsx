@@ -32,6 +32,7 @@ export function Tile({ label, hasFault, tareText, actions, children }: TileProps
             key={action.label}
             variant="text"
             accessibilityLabel={`${action.label}, ${label}`}
+            style={styles.action}
             {...action}
           />
         ))}
@@ -43,6 +44,7 @@ export function Tile({ label, hasFault, tareText, actions, children }: TileProps
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: 0 },
   content: { flexGrow: 1, gap: spacing.xs, paddingTop: 2, paddingBottom: spacing.sm },
+  action: { justifyContent: 'flex-end' },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

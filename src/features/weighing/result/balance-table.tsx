@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Text, type TextTone } from '@/components/ui';
 import type { LoadRow, ReportModel } from '@/domain/report-model';
@@ -8,6 +8,7 @@ import { useTranslation } from '@/i18n/use-translation';
 import { fontFamilies, spacing, useTheme } from '@/theme';
 
 const COLUMNS = ['weight', 'arm', 'moment'] as const;
+const FIGURES_WIDTH = 180;
 
 interface TableRowProps {
   label: string;
@@ -21,6 +22,7 @@ interface TableRowProps {
 /** The label moves above the figures when they leave it no room. */
 function TableRow({ label, row, headings, isTotal, tone }: TableRowProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const cellTexts = COLUMNS.map((column) => [headings?.[column], row[column]].join(' '));
   return (
     <View
@@ -31,7 +33,7 @@ function TableRow({ label, row, headings, isTotal, tone }: TableRowProps): React
       <Text variant={isTotal ? 'secondaryStrong' : 'secondary'} tone={tone} style={styles.label}>
         {label}
       </Text>
-      <View style={styles.figures}>
+      <View style={[styles.figures, { flexBasis: FIGURES_WIDTH * fontScale }]}>
         {COLUMNS.map((column) => (
           <Text
             key={column}
@@ -97,7 +99,7 @@ const styles = StyleSheet.create({
   },
   totalRow: { borderTopWidth: 1 },
   label: { flexGrow: 1, flexBasis: 76 },
-  figures: { flexDirection: 'row', flexGrow: 1, flexBasis: 180, columnGap: spacing.xs },
+  figures: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%', columnGap: spacing.xs },
   // A cell never shrinks below its figure, so that no number wraps in the middle.
   weight: { minWidth: '29%' },
   arm: { minWidth: '27%' },

@@ -29,13 +29,13 @@ export function ReportSection({ weighing, previousReport }: ReportSectionProps):
     <Section label={t('weighing.result.report')}>
       <RowGroup>
         <Row
-          icon="airplane"
+          icon="airplane-outline"
           title={t('weighing.details.title')}
           subtitle={`${weighing.registration} · ${getAircraftName(weighing.templateSnapshot, language)}`}
           onPress={() => router.push(getStepRoute(weighing.id, 'details'))}
         />
         <Row
-          icon="person"
+          icon="person-outline"
           title={t('weighing.result.signer')}
           subtitle={signer || t('weighing.result.noSigner')}
           onPress={() => router.push('/settings/report')}
