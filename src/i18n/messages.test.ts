@@ -54,3 +54,8 @@ it.each([
 ])('pluralises 0 by the rule of %s', (language, expected) => {
   expect(getTranslator(language)('corrections.count', { count: 0 })).toBe(expected);
 });
+
+it('keeps French punctuation on the line of its word', () => {
+  const breakingSpace = /[^\u00A0\u202F][:;?!»](\s|$)|«[^\u00A0\u202F]/;
+  expect(listMessages(fr).filter(([, text]) => breakingSpace.test(text))).toEqual([]);
+});
