@@ -6,6 +6,7 @@ import path from 'node:path';
 import { LANGUAGES } from '@/domain/language';
 import { SERVICE_TYPE } from '@/platform/scale-link/scale-browser';
 
+import { expo as appConfig } from '../../app.json';
 import { version } from '../../package.json';
 import { APPLICATION_ID } from './project';
 
@@ -25,6 +26,8 @@ export function checkIosProject(iosDirectory: string): void {
     ),
     `PRODUCT_BUNDLE_IDENTIFIER is not ${APPLICATION_ID}`,
   );
+  // Without an icon, prebuild writes a white square under the same file name.
+  assert.ok(appConfig.icon, 'expo.icon is not set in app.json');
   for (const imagePath of IMAGE_PATHS) {
     const fullPath = path.join(iosDirectory, 'Aplomb/Images.xcassets', imagePath);
     assert.ok(existsSync(fullPath), `${imagePath} was not generated`);
