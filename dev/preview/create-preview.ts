@@ -70,7 +70,6 @@ export async function createPreview(): Promise<PreviewHandle> {
       keyValueStorage: {
         getItem: async (key) => localStorage.getItem(key),
         setItem: async (key, value) => localStorage.setItem(key, value),
-        removeItem: async (key) => localStorage.removeItem(key),
       },
       files,
       scaleLink,

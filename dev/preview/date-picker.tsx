@@ -20,7 +20,7 @@ export function DatePicker(props: DatePickerProps): ReactElement {
     const date = parse(text, pattern, props.value);
     // The native picker keeps the time of day in date mode, and snaps to its bounds.
     if (props.mode === 'date') date.setHours(props.value.getHours(), props.value.getMinutes());
-    props.onConfirm(clamp(date, { start: props.minimumDate ?? 0, end: props.maximumDate ?? date }));
+    props.onConfirm(clamp(date, { start: 0, end: props.maximumDate ?? date }));
   }
 
   return (

@@ -27,7 +27,6 @@ function createKeyValueStorage(): KeyValueStorage {
   return {
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),
-    removeItem: async (key) => void items.delete(key),
   };
 }
 

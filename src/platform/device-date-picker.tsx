@@ -14,7 +14,7 @@ export function DeviceDatePicker(props: DatePickerProps): ReactElement {
       open
       mode={props.mode}
       date={props.value}
-      minimumDate={props.minimumDate}
+
       maximumDate={props.maximumDate}
       locale={PICKER_LOCALES[props.language]}
       is24hourSource="locale"

@@ -13,7 +13,6 @@ export type SqliteClient = Pick<SQLiteDatabase, 'prepareSync'>;
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
 }
 
 export interface PickedDocument {
@@ -33,7 +32,7 @@ export interface PdfViewerProps {
 export interface DatePickerProps {
   mode: 'date' | 'datetime';
   value: Date;
-  minimumDate?: Date;
+
   maximumDate?: Date;
   language: Language;
   colorScheme: 'light' | 'dark';

@@ -6,8 +6,8 @@ export interface ConfirmRequest {
   title: string;
   message?: string;
   confirmLabel: string;
-  /** Defaults to "Cancel". Null leaves only the confirm button, for a plain message. */
-  cancelLabel?: string | null;
+  /** Defaults to "Cancel". */
+  cancelLabel?: string;
   isDestructive?: boolean;
 }
 
@@ -28,13 +28,12 @@ export interface ActionListRequest<Value extends string = string> {
 
 export interface PromptRequest {
   title: string;
-  message?: string;
   label: string;
   confirmLabel: string;
   initialText?: string;
-  placeholder?: string;
+
   /** Returns the error to show at the field, or null to accept the text. */
-  validate?: (text: string) => string | null | Promise<string | null>;
+  validate: (text: string) => Promise<string | null>;
 }
 
 export interface PickerOption<Value extends string = string> {
@@ -53,7 +52,6 @@ export interface PickerRequest<Value extends string = string> {
   options: readonly PickerOption<Value>[];
   /** The option that is marked as selected. */
   value?: Value | null;
-  searchPlaceholder?: string;
 }
 
 type DialogRequest =

@@ -4,9 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '@/i18n/use-translation';
 import { getToneColors, sizes, spacing, useTheme } from '@/theme';
 
-import { Field, type FieldProps } from './field';
 import { Icon, type IconName } from './icon';
-import type { Choice } from './segmented-control';
+import { RadioGroup, type ChoiceProps } from './radio-group';
 import { Text } from './text';
 import { Touchable, type PressHandler } from './touchable';
 
@@ -44,47 +43,25 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 /** Gives two equal columns on a phone, so that no choice wraps alone or moves with its tick. */
 const MIN_CHOICE_WIDTH = 120;
 
-interface ChoiceChipsProps<Value> extends FieldProps {
-  options: readonly Choice<Value>[];
-  value: Value | null;
-  onChange: (value: Value) => unknown;
-  /** Lets a press on the selected chip unset the choice. */
-  onClear?: PressHandler;
-}
-
-export function ChoiceChips<Value extends string | number>({
-  options,
-  value,
-  onChange,
-  onClear,
-  ...fieldProps
-}: ChoiceChipsProps<Value>): ReactElement {
+export function ChoiceChips<Value extends string | number>(
+  props: ChoiceProps<Value>,
+): ReactElement {
   const { fontScale } = useWindowDimensions();
+
   return (
-    <Field {...fieldProps}>
-      <View role="radiogroup" aria-label={fieldProps.label} style={styles.row}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              aria-checked={isSelected}
-              aria-label={option.label}
-              onPress={() => (isSelected ? onClear?.() : onChange(option.value))}
-              style={[styles.target, { flexGrow: 1, flexBasis: MIN_CHOICE_WIDTH * fontScale }]}
-            >
-              <Pill
-                label={option.label}
-                isActive={isSelected}
-                surface="control"
-                leadingIcon={isSelected ? 'checkmark' : undefined}
-              />
-            </Touchable>
-          );
-        })}
-      </View>
-    </Field>
+    <RadioGroup
+      {...props}
+      groupStyle={styles.row}
+      optionStyle={[styles.target, { flexGrow: 1, flexBasis: MIN_CHOICE_WIDTH * fontScale }]}
+      renderOption={(label, isSelected) => (
+        <Pill
+          label={label}
+          isActive={isSelected}
+          surface="control"
+          leadingIcon={isSelected ? 'checkmark' : undefined}
+        />
+      )}
+    />
   );
 }
 

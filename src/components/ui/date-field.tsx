@@ -16,13 +16,9 @@ interface DateFieldProps extends FieldProps {
   onChange: (value: number) => void;
   /** Makes the date clearable. */
   onClear?: () => void;
-  minimumDate?: number;
+
   maximumDate?: number;
   placeholder?: string;
-}
-
-function toOptionalDate(timestamp: number | undefined): Date | undefined {
-  return timestamp === undefined ? undefined : new Date(timestamp);
 }
 
 /** The picker is a native modal, so this field must not be used inside a `Dialog`. */
@@ -30,7 +26,6 @@ export function DateField({
   mode,
   value,
   onChange,
-  minimumDate,
   maximumDate,
   placeholder,
   ...fieldProps
@@ -45,9 +40,7 @@ export function DateField({
     Keyboard.dismiss();
     const initialDate = value ?? Date.now();
     // An untouched picker confirms its initial date even when that is out of range.
-    setPickerDate(
-      new Date(Math.min(Math.max(initialDate, minimumDate ?? -Infinity), maximumDate ?? Infinity)),
-    );
+    setPickerDate(new Date(Math.min(initialDate, maximumDate ?? Infinity)));
   }
 
   return (
@@ -63,8 +56,8 @@ export function DateField({
         <DatePicker
           mode={mode}
           value={pickerDate}
-          minimumDate={toOptionalDate(minimumDate)}
-          maximumDate={toOptionalDate(maximumDate)}
+
+          maximumDate={maximumDate === undefined ? undefined : new Date(maximumDate)}
           language={language}
           colorScheme={colorScheme}
           title={fieldProps.label}

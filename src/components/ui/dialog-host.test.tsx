@@ -67,7 +67,7 @@ it('answers an action list with the value of the pressed action', async () => {
 });
 
 it('keeps a prompt open until its text is valid', async () => {
-  const validate = (text: string) => (text === 'Cessna' ? 'This brand exists.' : null);
+  const validate = async (text: string) => (text === 'Cessna' ? 'This brand exists.' : null);
   const onAnswer = openDialog(() =>
     promptText({ title: 'Add brand', label: 'Name', confirmLabel: 'Add', validate }),
   );

@@ -10,8 +10,8 @@ import {
 } from '@/store/dialog';
 import { spacing } from '@/theme';
 
-import { Button, ButtonRow } from './button';
-import { Dialog } from './dialog';
+import { Button } from './button';
+import { Dialog, DialogButtons } from './dialog';
 import { OptionPicker } from './option-picker';
 import { PromptDialog } from './prompt-dialog';
 import { Row } from './row';
@@ -23,24 +23,18 @@ interface RequestProps<Request> {
 }
 
 function ConfirmDialog({ request, close }: RequestProps<ConfirmRequest>): ReactElement {
-  const { t } = useTranslation();
-  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), isDestructive } = request;
+  const { title, message, ...buttonProps } = request;
   return (
     <Dialog
       title={title}
       message={message}
       onClose={() => close(null)}
       footer={
-        <ButtonRow>
-          {cancelLabel !== null && (
-            <Button variant="secondary" label={cancelLabel} onPress={() => close(null)} />
-          )}
-          <Button
-            variant={isDestructive ? 'destructive' : 'primary'}
-            label={confirmLabel}
-            onPress={() => close(confirmLabel)}
-          />
-        </ButtonRow>
+        <DialogButtons
+          {...buttonProps}
+          onConfirm={() => close(request.confirmLabel)}
+          onCancel={() => close(null)}
+        />
       }
     />
   );

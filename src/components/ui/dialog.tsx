@@ -2,10 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '@/i18n/use-translation';
 import { radius, spacing, useTheme } from '@/theme';
 
+import { Button, ButtonRow } from './button';
 import { ModalLayer } from './modal-layer';
 import { Text } from './text';
+import type { PressHandler } from './touchable';
 
 interface DialogProps {
   title: string;
@@ -13,7 +16,7 @@ interface DialogProps {
   onClose: () => void;
   /** Pass false when the dialog holds typed text, which a stray tap must not discard. */
   closesOnBackdropPress?: boolean;
-  /** A `Button` or a `ButtonRow`, which stays in view while the content scrolls. */
+  /** The buttons, which stay in view while the content scrolls. */
   footer: ReactNode;
   children?: ReactNode;
 }
@@ -60,6 +63,36 @@ export function Dialog({
         </View>
       </View>
     </ModalLayer>
+  );
+}
+
+interface DialogButtonsProps {
+  confirmLabel: string;
+  /** Defaults to "Cancel". */
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: PressHandler;
+  onCancel: PressHandler;
+}
+
+export function DialogButtons({
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onConfirm,
+  onCancel,
+}: DialogButtonsProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <ButtonRow>
+      <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+      <Button
+        variant={isDestructive ? 'destructive' : 'primary'}
+        label={confirmLabel}
+        onPress={onConfirm}
+      />
+    </ButtonRow>
   );
 }
 

@@ -3,7 +3,7 @@ export { Button, ButtonRow, type Action } from './button';
 export { Card } from './card';
 export { ChipRow, ChoiceChips, FilterChip } from './chips';
 export { DateField } from './date-field';
-export { Dialog } from './dialog';
+export { Dialog, DialogButtons } from './dialog';
 export { DialogHost } from './dialog-host';
 export { EmptyState, ErrorState, LoadingState } from './empty-state';
 export { announceMessage, playHaptic } from './feedback';

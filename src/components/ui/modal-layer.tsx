@@ -3,7 +3,7 @@ import { Modal, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { durations } from '@/theme';
+import { ANIMATION_DURATION_MS } from '@/theme';
 
 import { TouchBlocker } from './touch-blocker';
 
@@ -18,7 +18,7 @@ export function ModalLayer({ backgroundColor, onClose, children }: ModalLayerPro
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => {
-    opacity.set(withTiming(1, { duration: durations.normal }));
+    opacity.set(withTiming(1, { duration: ANIMATION_DURATION_MS }));
   }, [opacity]);
 
   return (

@@ -53,7 +53,7 @@ export function OptionPicker({ request, close }: OptionPickerProps): ReactElemen
   return (
     <SearchModal
       title={request.title}
-      searchPlaceholder={request.searchPlaceholder ?? t('ui.search')}
+      searchPlaceholder={t('ui.search')}
       query={query}
       onQueryChange={setQuery}
       onClose={() => close(null)}

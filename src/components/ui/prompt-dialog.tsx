@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from '@/i18n/use-translation';
 import type { CloseDialog, PromptRequest } from '@/store/dialog';
 
-import { Button, ButtonRow } from './button';
-import { Dialog } from './dialog';
+import { Dialog, DialogButtons } from './dialog';
 import { TextField } from './text-field';
 import { getErrorMessage } from './toast';
 
@@ -19,13 +18,9 @@ export function PromptDialog({ request, close }: PromptDialogProps): ReactElemen
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
 
-  async function validateText(): Promise<string | null> {
-    return validate ? validate(text) : null;
-  }
-
   async function submitText(): Promise<void> {
     // A toast would be drawn beneath the modal, so a failed check is shown at the field.
-    const message = await validateText().catch((cause: unknown) => getErrorMessage(cause, t));
+    const message = await validate(text).catch((cause: unknown) => getErrorMessage(cause, t));
     if (message === null) close(text);
     else setError(message);
   }
@@ -33,20 +28,21 @@ export function PromptDialog({ request, close }: PromptDialogProps): ReactElemen
   return (
     <Dialog
       title={request.title}
-      message={request.message}
+
       onClose={() => close(null)}
       closesOnBackdropPress={text === initialText}
       footer={
-        <ButtonRow>
-          <Button variant="secondary" label={t('common.cancel')} onPress={() => close(null)} />
-          <Button label={request.confirmLabel} onPress={submitText} />
-        </ButtonRow>
+        <DialogButtons
+          confirmLabel={request.confirmLabel}
+          onConfirm={submitText}
+          onCancel={() => close(null)}
+        />
       }
     >
       <TextField
         autoFocus
         label={request.label}
-        placeholder={request.placeholder}
+
         value={text}
         error={error ?? undefined}
         onChange={(nextText) => {

@@ -26,7 +26,7 @@ export interface QuantityFieldProps extends FieldProps, QuantityInputProps {
   isSigned?: boolean;
   /** `tile` is large, and leaves the label to the tile. */
   variant?: 'default' | 'tile';
-  placeholder?: string;
+
   autoFocus?: boolean;
   ref?: Ref<{ focus: () => void }>;
 }
@@ -43,7 +43,6 @@ export function QuantityField({
   onBlur,
   isSigned = false,
   variant = 'default',
-  placeholder,
   autoFocus,
   ref,
   error,
@@ -93,7 +92,7 @@ export function QuantityField({
             keyboardType="decimal-pad"
             maxFontSizeMultiplier={typography.figure.maxFontScale}
             value={text}
-            placeholder={placeholder}
+
             autoFocus={autoFocus}
             onChangeText={changeText}
             onFocus={() => setIsFocused(true)}

@@ -13,8 +13,7 @@ export interface RowProps extends AccessibilityProps {
   titleTone?: TextTone;
   icon?: IconName;
   iconTone?: Tone;
-  /** Muted text at the end of the row. */
-  value?: string;
+
   /** Stacked at the end of the row. A row with `onPress` must not hold another control. */
   trailing?: ReactNode;
   onPress?: PressHandler;
@@ -30,7 +29,6 @@ export function Row({
   titleTone,
   icon,
   iconTone,
-  value,
   trailing,
   onPress,
   hasChevron = onPress !== undefined,
@@ -53,11 +51,7 @@ export function Row({
             </Text>
           ) : null}
         </View>
-        {value !== undefined && (
-          <Text tone="secondary" style={styles.value}>
-            {value}
-          </Text>
-        )}
+
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
       {hasChevron && <Icon name="chevron-forward" size={16} tone="tertiary" />}
@@ -104,6 +98,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   titles: { flexGrow: 1, flexBasis: 104, gap: 2 },
-  value: { maxWidth: '100%' },
+
   trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
 });

@@ -3,62 +3,34 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, sizes, spacing, useTheme } from '@/theme';
 
-import { Field, type FieldProps } from './field';
+import { RadioGroup, type ChoiceProps } from './radio-group';
 import { Text } from './text';
-import { Touchable } from './touchable';
-
-export interface Choice<Value> {
-  value: Value;
-  label: string;
-}
-
-interface SegmentedControlProps<Value> extends FieldProps {
-  options: readonly Choice<Value>[];
-  value: Value | null;
-  onChange: (value: Value) => unknown;
-}
 
 /** For a few short options. Longer ones belong in `ChoiceChips`. */
-export function SegmentedControl<Value extends string | number>({
-  options,
-  value,
-  onChange,
-  ...fieldProps
-}: SegmentedControlProps<Value>): ReactElement {
+export function SegmentedControl<Value extends string | number>(
+  props: ChoiceProps<Value>,
+): ReactElement {
   const { colors } = useTheme();
   // With larger text, segments take their labels' widths and wrap, so that no word is broken.
   const { fontScale } = useWindowDimensions();
+
   return (
-    <Field {...fieldProps}>
-      <View
-        role="radiogroup"
-        aria-label={fieldProps.label}
-        style={[styles.track, { backgroundColor: colors.control }]}
-      >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => (isSelected ? undefined : onChange(option.value))}
-              style={[styles.segment, { flexBasis: fontScale > 1 ? 'auto' : 0 }]}
-            >
-              <View style={[styles.thumb, isSelected && { backgroundColor: colors.raisedControl }]}>
-                <Text
-                  variant="secondaryStrong"
-                  tone={isSelected ? 'primary' : 'secondary'}
-                  align="center"
-                >
-                  {option.label}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
-    </Field>
+    <RadioGroup
+      {...props}
+      groupStyle={[styles.track, { backgroundColor: colors.control }]}
+      optionStyle={[styles.segment, { flexBasis: fontScale > 1 ? 'auto' : 0 }]}
+      renderOption={(label, isSelected) => (
+        <View style={[styles.thumb, isSelected && { backgroundColor: colors.raisedControl }]}>
+          <Text
+            variant="secondaryStrong"
+            tone={isSelected ? 'primary' : 'secondary'}
+            align="center"
+          >
+            {label}
+          </Text>
+        </View>
+      )}
+    />
   );
 }
 

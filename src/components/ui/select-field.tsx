@@ -10,26 +10,19 @@ interface SelectFieldProps<Value extends string> extends FieldProps {
   options: readonly PickerOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => unknown;
-  /** Defaults to the selected option's label. */
-  valueText?: string;
-  placeholder?: string;
-  searchPlaceholder?: string;
 }
 
 export function SelectField<Value extends string>({
   options,
   value,
   onChange,
-  valueText = options.find((option) => option.value === value)?.label,
-  placeholder,
-  searchPlaceholder,
+
   ...fieldProps
 }: SelectFieldProps<Value>): ReactElement {
   const { t } = useTranslation();
 
   async function selectValue(): Promise<void> {
-    const title = fieldProps.label;
-    const pickedValue = await pickOption({ title, options, value, searchPlaceholder });
+    const pickedValue = await pickOption({ title: fieldProps.label, options, value });
     if (pickedValue !== null && pickedValue !== value) await onChange(pickedValue);
   }
 
@@ -37,8 +30,8 @@ export function SelectField<Value extends string>({
     <PickerField
       {...fieldProps}
       icon="chevron-down"
-      valueText={valueText ?? null}
-      placeholder={placeholder ?? t('ui.choose')}
+      valueText={options.find((option) => option.value === value)?.label ?? null}
+      placeholder={t('ui.choose')}
       onPress={selectValue}
     />
   );

@@ -9,13 +9,11 @@ import { Text } from './text';
 const MAX_LINE_STAT_COUNT = 3;
 const MIN_PAIRED_WIDTH = 132;
 
-/** A small capital label above a figure. A headline's label takes the accent colour. */
+/** A small capital label above a figure. */
 export function Stat({ label, ...figureProps }: FigureProps & { label: string }): ReactElement {
   return (
     <View accessible style={styles.stat}>
-      <Text variant="label" tone={figureProps.size === 'headline' ? 'accent' : 'secondary'}>
-        {label}
-      </Text>
+      <Text variant="label">{label}</Text>
       <Figure {...figureProps} />
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { durations, radius, useTheme } from '@/theme';
+import { ANIMATION_DURATION_MS, radius, useTheme } from '@/theme';
 
 import { Row, type RowProps } from './row';
 
@@ -21,7 +21,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durations.normal }) },
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: ANIMATION_DURATION_MS }) },
     ],
   }));
   const trackColor = value ? colors.accent : colors.switchTrack;

@@ -38,7 +38,7 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const { language } = useTranslation();
-  // `textTransform` ignores the app's language, which breaks the Turkish dotted İ.
+  // The text transform style ignores the app's language, which breaks the Turkish dotted İ.
   const content =
     variant === 'label'
       ? Children.map(children, (child) =>

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { durations, radius, spacing, useTheme } from '@/theme';
+import { ANIMATION_DURATION_MS, radius, spacing, useTheme } from '@/theme';
 
 import { TONE_ICONS } from './badge';
 import { Icon } from './icon';
@@ -43,7 +43,7 @@ const HEADER_CLEARANCE = 56;
 /** Mounted once, as the last child of the root. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const duration = useReducedMotion() ? 0 : durations.normal;
+  const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
   return (
     <Toast
       config={TOAST_CONFIG}

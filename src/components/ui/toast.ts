@@ -6,7 +6,7 @@ import { useSettings } from '@/store/settings';
 
 import { announceMessage } from './feedback';
 
-export type ToastTone = 'success' | 'accent' | 'warning' | 'danger';
+export type ToastTone = 'success' | 'warning' | 'danger';
 
 const CONFIRMATION_DURATION_MS = 2500;
 const PROBLEM_DURATION_MS = 6000;

@@ -14,22 +14,18 @@ import { useTemplateIndex } from '../use-templates';
 import { TemplateList } from './template-list';
 
 interface TemplatePickerProps {
-  isOpen: boolean;
   selectedId: string | null;
   /** Called once the picker has closed, so that it can open a dialog. */
   onSelect: (template: TemplateSnapshot) => void;
   onClose: () => void;
 }
 
-export function TemplatePicker({ isOpen, ...props }: TemplatePickerProps): ReactElement | null {
-  return isOpen ? <OpenTemplatePicker {...props} /> : null;
-}
-
-function OpenTemplatePicker({
+/** Open while it is mounted. */
+export function TemplatePicker({
   selectedId,
   onSelect,
   onClose,
-}: Omit<TemplatePickerProps, 'isOpen'>): ReactElement | null {
+}: TemplatePickerProps): ReactElement | null {
   const { t } = useTranslation();
   const database = useDatabase();
   const insets = useSafeAreaInsets();

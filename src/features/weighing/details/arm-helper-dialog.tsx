@@ -3,10 +3,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  Button,
-  ButtonRow,
   createFormResolver,
   Dialog,
+  DialogButtons,
   FieldError,
   Figure,
   FormQuantityField,
@@ -58,10 +57,11 @@ export function ArmHelperDialog({ weighing, onClose }: ArmHelperDialogProps): Re
       onClose={onClose}
       closesOnBackdropPress={false}
       footer={
-        <ButtonRow>
-          <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
-          <Button label={t('weighing.arms.apply')} onPress={handleSubmit(applyMeasurements)} />
-        </ButtonRow>
+        <DialogButtons
+          confirmLabel={t('weighing.arms.apply')}
+          onConfirm={handleSubmit(applyMeasurements)}
+          onCancel={onClose}
+        />
       }
     >
       <FormQuantityField

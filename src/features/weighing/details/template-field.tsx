@@ -24,12 +24,13 @@ export function TemplateField({ template, onChange, error }: TemplateFieldProps)
         error={error}
         onPress={() => setIsPickerOpen(true)}
       />
-      <TemplatePicker
-        isOpen={isPickerOpen}
-        selectedId={template?.id ?? null}
-        onClose={() => setIsPickerOpen(false)}
-        onSelect={onChange}
-      />
+      {isPickerOpen && (
+        <TemplatePicker
+          selectedId={template?.id ?? null}
+          onClose={() => setIsPickerOpen(false)}
+          onSelect={onChange}
+        />
+      )}
     </>
   );
 }

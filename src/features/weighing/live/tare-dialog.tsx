@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, ButtonRow, createFormResolver, Dialog, FormQuantityField } from '@/components/ui';
+import { createFormResolver, Dialog, DialogButtons, FormQuantityField } from '@/components/ui';
 import type { FigureFormat } from '@/domain/format-quantity';
 import { resolveText } from '@/domain/language';
 import { createTareSchema } from '@/domain/net-weight';
@@ -37,10 +37,11 @@ export function TareDialog({ reading, format, onChange, onClose }: TareDialogPro
       onClose={onClose}
       closesOnBackdropPress={false}
       footer={
-        <ButtonRow>
-          <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
-          <Button label={t('common.save')} onPress={handleSubmit(applyTare)} />
-        </ButtonRow>
+        <DialogButtons
+          confirmLabel={t('common.save')}
+          onConfirm={handleSubmit(applyTare)}
+          onCancel={onClose}
+        />
       }
     >
       <FormQuantityField
