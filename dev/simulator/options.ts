@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { SCALE_PROTOCOLS } from '@/domain/scale';
 import { MAX_POINT_COUNT } from '@/domain/template';
+import { SCALE_UNITS } from '@/domain/units';
 
 export const USAGE = `npm run simulator -- [options]
   --count <1-6>        number of scales (3)
@@ -21,7 +22,7 @@ const optionsSchema = z
       .default('sma')
       .transform((list) => list.split(','))
       .pipe(z.array(z.enum(SCALE_PROTOCOLS))),
-    unit: z.enum(['lb', 'kg', 'g', 't']).default('lb'),
+    unit: z.enum(SCALE_UNITS).default('lb'),
     port: z.coerce.number().int().min(1).max(65530).default(10001),
     lan: z.boolean().default(false),
     announce: z.boolean().default(false),

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { FigureFormat } from '@/domain/format-quantity';
 import type { Result, ResultChange } from '@/domain/report';
 import { formatKeyFigures, formatResultChange } from '@/domain/report-model';
+import { joinDetails } from '@/domain/text';
 import type { Weighing } from '@/domain/weighing';
 import { describeMargin } from '@/i18n/describe-balance';
 import { useTranslation } from '@/i18n/use-translation';
@@ -42,7 +43,7 @@ export function ResultSummary({
           badge={<LimitBadge status={figures.limitStatus} basis={figures.limitBasis} />}
         />
         <Text variant="secondary" tone="tertiary">
-          {figures.margin ? `${datumSide} · ${describeMargin(figures.margin, t)}` : datumSide}
+          {joinDetails(datumSide, figures.margin && describeMargin(figures.margin, t))}
         </Text>
       </View>
       <CgGauge weighing={weighing} cgLength={result.cgLength} format={format} />

@@ -1,5 +1,4 @@
-import { isCalibrationOverdue } from './calibration';
-import { toLocalDate } from './local-date';
+import { findOverdueScales } from './calibration';
 import type { Scale } from './scale';
 import type { PointPosition } from './template';
 import { convertQuantity, type UnitSystem } from './units';
@@ -76,12 +75,9 @@ function findDoubleTares(
 }
 
 function findOverdueCalibrations(weighing: Weighing, scales: readonly Scale[]): CaptureWarning[] {
-  const weighedOn = toLocalDate(weighing.performedAt);
-  return scales
-    .filter(({ id }) => weighing.readings.some(({ scaleId }) => scaleId === id))
-    .flatMap(({ name, calibrationDueOn: dueOn }) =>
-      dueOn !== null && isCalibrationOverdue(dueOn, weighedOn)
-        ? [{ type: 'calibrationOverdue', scaleName: name, dueOn }]
-        : [],
-    );
+  return findOverdueScales(weighing, scales).map(({ name, calibrationDueOn }) => ({
+    type: 'calibrationOverdue',
+    scaleName: name,
+    dueOn: calibrationDueOn,
+  }));
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { getCorrectionLoad, getStandardDensity, type CorrectionProposal } from './corrections';
 import { getMaxPointWeight } from './net-weight';
+import { isFiniteNumber } from './parse-decimal';
 import { MAX_LINE_LENGTH, normalizeLine } from './text';
 import { convertQuantity } from './units';
 import type { Correction, CorrectionKind, Weighing } from './weighing';
@@ -77,14 +78,14 @@ export function convertCorrectionToForm({ amount, ...correction }: Correction): 
 /** Returns null while the arm or a figure of the amount is missing. */
 export function convertFormToCorrection(form: CorrectionForm): Correction | null {
   const { id, kind, action, arm, weight, volume, density } = form;
-  if (!isNumber(arm)) return null;
+  if (!isFiniteNumber(arm)) return null;
   const correction = { id, kind, action, arm, label: normalizeLine(form.label) };
   if (form.amountType === 'weight') {
-    return isNumber(weight)
+    return isFiniteNumber(weight)
       ? { ...correction, amount: { type: 'weight', weight }, fuelType: null }
       : null;
   }
-  if (!isNumber(volume) || !isNumber(density)) return null;
+  if (!isFiniteNumber(volume) || !isFiniteNumber(density)) return null;
   const fuelType = isFuelKind(kind) ? form.fuelType : null;
   return { ...correction, amount: { type: 'volume', volume, density }, fuelType };
 }
@@ -117,7 +118,7 @@ export function validateCorrectionForm(form: CorrectionForm, weighing: Weighing)
   const label = normalizeLine(form.label);
   if (form.kind === 'item' && label === '') errors.label = 'corrections.errors.labelRequired';
   if (label.length > MAX_LINE_LENGTH) errors.label = 'common.tooLong';
-  if (!isNumber(form.arm)) errors.arm = 'common.required';
+  if (!isFiniteNumber(form.arm)) errors.arm = 'common.required';
 
   if (form.amountType === 'volume') {
     if (isFuelKind(form.kind) && form.fuelType === null)
@@ -131,7 +132,7 @@ export function validateCorrectionForm(form: CorrectionForm, weighing: Weighing)
 
 function findAmountError(form: CorrectionForm, weighing: Weighing): string | null {
   const amount = form[form.amountType];
-  if (!isNumber(amount)) return 'common.required';
+  if (!isFiniteNumber(amount)) return 'common.required';
   if (amount <= 0) return 'corrections.errors.notPositive';
 
   const correction = convertFormToCorrection(form);
@@ -145,7 +146,7 @@ function findAmountError(form: CorrectionForm, weighing: Weighing): string | nul
 }
 
 function isDensityPlausible(density: number | null, weighing: Weighing): boolean {
-  if (!isNumber(density)) return false;
+  if (!isFiniteNumber(density)) return false;
   const { min, max } = DENSITY_RANGE_KG_PER_LITRE;
   const metricDensity = convertQuantity(
     density,
@@ -154,8 +155,4 @@ function isDensityPlausible(density: number | null, weighing: Weighing): boolean
     'metric',
   );
   return metricDensity >= min && metricDensity <= max;
-}
-
-function isNumber(value: number | null): value is number {
-  return Number.isFinite(value);
 }

@@ -50,3 +50,8 @@ function buildResult(sign: string, integer: string, fraction: string): ParseDeci
   }
   return { ok: true, value: value === 0 ? 0 : value };
 }
+
+/** A form holds a blank as null, and unparseable text as NaN. */
+export function isFiniteNumber(value: number | null): value is number {
+  return Number.isFinite(value);
+}

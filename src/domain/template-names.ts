@@ -1,16 +1,8 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { LANGUAGES, resolveText } from './language';
 import type { Brand, TemplateSummary } from './template';
-import { createSearchKey, MAX_LINE_LENGTH, MAX_MODEL_LENGTH, normalizeLine } from './text';
-
-export function createNameSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite(normalizeLine)
-    .min(1, 'common.required')
-    .max(maxLength, 'common.tooLong');
-}
+import { createNameSchema, createSearchKey, MAX_LINE_LENGTH, MAX_MODEL_LENGTH } from './text';
 
 /** Names compare without case or accents. Messages are translation keys. */
 export function createBrandNameSchema(otherBrands: readonly Brand[]): z.ZodString {
@@ -44,7 +36,12 @@ export function createCopyModel(
 ): string {
   for (let copyNumber = 1; ; copyNumber += 1) {
     const suffix = copyNumber === 1 ? ` (${copyWord})` : ` (${copyWord} ${copyNumber})`;
-    const model = original.model.slice(0, MAX_MODEL_LENGTH - suffix.length).trimEnd() + suffix;
+    const model = appendNameSuffix(original.model, suffix);
     if (!findTemplateByModel(templates, { brandId: original.brandId, model })) return model;
   }
+}
+
+/** Shortens `name` where needed, so that the result is a valid model name. */
+export function appendNameSuffix(name: string, suffix: string): string {
+  return name.slice(0, MAX_MODEL_LENGTH - suffix.length).trimEnd() + suffix;
 }

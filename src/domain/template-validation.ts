@@ -8,8 +8,14 @@ import {
   POINT_POSITIONS,
   type TemplateSummary,
 } from './template';
-import { createNameSchema, findTemplateByModel } from './template-names';
-import { createSearchKey, MAX_LINE_LENGTH, MAX_MODEL_LENGTH, MAX_NOTE_LENGTH } from './text';
+import { findTemplateByModel } from './template-names';
+import {
+  createNameSchema,
+  createSearchKey,
+  MAX_LINE_LENGTH,
+  MAX_MODEL_LENGTH,
+  MAX_NOTE_LENGTH,
+} from './text';
 import { UNIT_SYSTEMS } from './units';
 
 // Messages are translation keys. A blank number is null, and unparseable text is NaN.

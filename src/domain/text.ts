@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const MAX_LINE_LENGTH = 120;
 export const MAX_MODEL_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 2000;
@@ -26,4 +28,18 @@ export function normalizeRegistration(registration: string): string {
 /** Identifies an aircraft: "f-gxyz", "F GXYZ" and "FGXYZ" have one key. */
 export function createRegistrationKey(registration: string): string {
   return createSearchKey(registration).replace(/[\s\-\u2010-\u2015\u2212]/g, '');
+}
+
+/** Joins the parts that are present, for one line of details. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** One normalized line. Messages are translation keys. */
+export function createLineSchema(maxLength: number): z.ZodString {
+  return z.string().overwrite(normalizeLine).max(maxLength, 'common.tooLong');
+}
+
+export function createNameSchema(maxLength: number): z.ZodString {
+  return createLineSchema(maxLength).min(1, 'common.required');
 }

@@ -2,7 +2,8 @@ export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
 export type Quantity = 'weight' | 'length' | 'moment' | 'volume' | 'density';
-export type ScaleUnit = 'kg' | 'lb' | 'g' | 't';
+export const SCALE_UNITS = ['kg', 'lb', 'g', 't'] as const;
+export type ScaleUnit = (typeof SCALE_UNITS)[number];
 
 const POUNDS_PER_KILOGRAM = 2.20462;
 const MILLIMETRES_PER_INCH = 25.4;
@@ -52,4 +53,9 @@ export function getUnitSymbol(quantity: Quantity, unitSystem: UnitSystem): strin
 
 export function getOtherUnitSystem(unitSystem: UnitSystem): UnitSystem {
   return unitSystem === 'metric' ? 'imperial' : 'metric';
+}
+
+/** For example "lb, in". */
+export function formatUnitSymbols(unitSystem: UnitSystem): string {
+  return `${getUnitSymbol('weight', unitSystem)},\u00A0${getUnitSymbol('length', unitSystem)}`;
 }

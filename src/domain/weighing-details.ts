@@ -42,9 +42,14 @@ export function hasCompleteDetails(weighing: Weighing): boolean {
   return hasAllArms && detailsSchema.safeParse(weighing).success;
 }
 
+/** True once the weighing has measured arms, or has left the first step. */
+export function hasEnteredFigures(weighing: Weighing): boolean {
+  return weighing.step !== 'details' || weighing.armsMeasuredAt !== null;
+}
+
 /** True when the user has chosen a template and typed nothing. */
 export function isWeighingBlank(weighing: Weighing): boolean {
   const hasText = Object.values(getDetails(weighing)).some((text) => text !== '');
-  const hasFigures = weighing.step !== 'details' || weighing.armsMeasuredAt !== null;
-  return !hasText && !hasFigures && weighing.photos.length === 0;
+
+  return !hasText && !hasEnteredFigures(weighing) && weighing.photos.length === 0;
 }

@@ -1,6 +1,7 @@
 import type { FluidMismatches } from '@/domain/corrections';
-import { joinFigure } from '@/domain/format-quantity';
-import type { LimitStatus } from '@/domain/limits';
+import { formatQuantity, joinFigure, type FigureFormat } from '@/domain/format-quantity';
+import type { Limits, LimitStatus } from '@/domain/limits';
+import { isFiniteNumber } from '@/domain/parse-decimal';
 import type { CorrectionRow, KeyFigures } from '@/domain/report-model';
 import type { LimitBasis } from '@/domain/template';
 import type { Correction, Weighing } from '@/domain/weighing';
@@ -64,4 +65,21 @@ export function describeFluidMismatches(
     ...missing.map(({ kind }) => t(`balance.mismatch.${kind}`)),
     ...unexpected.map((item) => describeUnexpectedCorrection(item, weighing, t)),
   ];
+}
+
+/** The label of each limit that is set, for the drawings. */
+export function describeLimits(
+  { fwdLimit, aftLimit }: Limits,
+  format: FigureFormat,
+  t: Translate,
+): { arm: number; text: string }[] {
+  const limits = [
+    { arm: fwdLimit, key: 'balance.forwardLimit' },
+    { arm: aftLimit, key: 'balance.aftLimit' },
+  ] as const;
+  return limits.flatMap(({ arm, key }) =>
+    isFiniteNumber(arm)
+      ? { arm, text: t(key, { value: formatQuantity(arm, 'length', format).value }) }
+      : [],
+  );
 }

@@ -16,7 +16,8 @@ type MessagePaths<Tree> = {
 }[keyof Tree & string];
 
 export type MessageKey = MessagePaths<Messages>;
-export type Translate = (key: MessageKey, parameters?: Record<string, string | number>) => string;
+export type MessageParameters = Record<string, string | number>;
+export type Translate = (key: MessageKey, parameters?: MessageParameters) => string;
 
 const i18n = new I18n({ en, fr, tr });
 // French uses the singular for 0 as well as 1.

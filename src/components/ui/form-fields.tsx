@@ -8,13 +8,11 @@ import {
 } from 'react-hook-form';
 
 import { MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from '@/domain/text';
-import type { MessageKey, Translate } from '@/i18n/translate';
+import type { MessageKey, MessageParameters, Translate } from '@/i18n/translate';
 import { useTranslation } from '@/i18n/use-translation';
 
 import { QuantityField, type QuantityFieldProps } from './quantity-field';
 import { TextField, type TextFieldProps } from './text-field';
-
-type MessageParameters = Parameters<Translate>[1];
 
 interface FormFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

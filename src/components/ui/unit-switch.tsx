@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { joinDetails } from '@/domain/text';
 import { getOtherUnitSystem, getUnitSymbol, type UnitSystem } from '@/domain/units';
 import { useTranslation } from '@/i18n/use-translation';
 import { sizes, spacing } from '@/theme';
@@ -17,7 +18,7 @@ interface UnitSwitchProps {
 export function UnitSwitch({ value, onChange }: UnitSwitchProps): ReactElement {
   const { t } = useTranslation();
   const otherUnitSystem = getOtherUnitSystem(value);
-  const symbols = `${getUnitSymbol('weight', value)} · ${getUnitSymbol('length', value)}`;
+  const symbols = joinDetails(getUnitSymbol('weight', value), getUnitSymbol('length', value));
   return (
     <Touchable
       aria-label={symbols}

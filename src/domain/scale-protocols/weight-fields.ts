@@ -1,7 +1,6 @@
-import type { ScaleUnit } from '../units';
+import { SCALE_UNITS } from '../units';
 import type { ScaleFrame } from './scale-protocol';
 
-const SCALE_UNITS: readonly ScaleUnit[] = ['kg', 'lb', 'g', 't'];
 const WEIGHT_PATTERN = /^ *([+-]?) *(\d{1,10}(?:[.,]\d{0,9})?|[.,]\d{1,9}) *$/;
 
 interface WeightFields {

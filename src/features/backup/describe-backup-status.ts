@@ -1,8 +1,7 @@
 import type { BackupStatus } from '@/db/repositories/backups';
 import type { Language } from '@/domain/language';
+import { getCountParameters } from '@/i18n/count-parameters';
 import { getTranslator } from '@/i18n/translate';
-
-import { getCountParameters } from './format-amounts';
 
 interface StatusDescription {
   text: string;

@@ -7,7 +7,7 @@ import type { FileStorage } from '@/services/file-storage';
 import type { BackupContext } from './backup-context';
 import { PART_LIMITS, RECORDS_PER_BATCH, type PartLimits } from './backup-limits';
 import { readLibrary } from './read-library';
-import { splitIntoBatches } from './split-into-batches';
+import { splitIntoChunks } from '@/domain/split-into-chunks';
 import { listBatchPaths, listLogoPaths } from './stored-paths';
 import { createTask, type TaskOptions } from './task';
 
@@ -40,7 +40,7 @@ export async function planBackup(
   const task = createTask(taskOptions);
   const createdAt = Date.now();
   const library = readLibrary(database, settings);
-  const batches = splitIntoBatches(listWeighingIds(database), RECORDS_PER_BATCH);
+  const batches = splitIntoChunks(listWeighingIds(database), RECORDS_PER_BATCH);
 
   const common = measureEntries(files, [{}, library], listLogoPaths(settings));
   let part = { batches: [] as string[][], ...common };

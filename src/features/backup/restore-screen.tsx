@@ -11,7 +11,7 @@ import { MAX_ARCHIVE_BYTES, MAX_ENTRY_BYTES } from './backup-limits';
 import { OutcomeScreen } from './components/outcome-screen';
 import { SummaryScreen } from './components/summary-screen';
 import { TaskScreen } from './components/task-screen';
-import { formatByteCount } from './format-amounts';
+import { formatByteCount } from './format-byte-count';
 import { useCancellableTask } from './use-cancellable-task';
 import { useRestore } from './use-restore';
 

@@ -7,6 +7,7 @@ import {
   type SavedReport,
 } from '@/domain/report';
 import type { Scale } from '@/domain/scale';
+import { findReadingScale } from '@/domain/scale-assignment';
 import type { Settings } from '@/domain/settings';
 import { calculateResultChange } from '@/domain/supersession';
 import type { Reading, Weighing } from '@/domain/weighing';
@@ -62,7 +63,7 @@ function getScaleDetails(
   reading: Reading,
   scales: readonly Scale[],
 ): PrintedDetails['scales'][number] {
-  const scale = scales.find(({ id }) => id === reading.scaleId);
+  const scale = findReadingScale(reading, scales);
   if (scale === undefined) return null;
   const { name, serialNumber, calibrationDueOn } = scale;
   return { name, serialNumber, calibrationDueOn };

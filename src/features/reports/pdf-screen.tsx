@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { StackScreen } from '@/components/ui';
 import type { SavedReport } from '@/domain/report';
+import { joinDetails } from '@/domain/text';
 
 import { MissingReport } from './components/missing-report';
 import { PdfActions } from './components/pdf-actions';
@@ -20,7 +21,7 @@ function FullScreenPdf({ savedReport }: { savedReport: SavedReport }): ReactElem
   const pdfFile = usePdfFile(report);
   return (
     <StackScreen
-      title={`${weighing.registration} · ${report.number}`}
+      title={joinDetails(weighing.registration, report.number)}
       isScrollable={false}
       footer={<PdfActions pdfFile={pdfFile} />}
     >

@@ -37,8 +37,3 @@ export function getAddressText(scale: Scale): string | null {
   const address = getScaleAddress(scale);
   return address && formatScaleAddress(address);
 }
-
-/** Joins the parts that are present, each once: a new scale is named after its serial number. */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return [...new Set(parts.filter(Boolean))].join(' · ');
-}

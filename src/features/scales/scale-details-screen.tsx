@@ -2,7 +2,6 @@ import { parseISO } from 'date-fns/parseISO';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
-import { z } from 'zod';
 
 import {
   Button,
@@ -20,8 +19,8 @@ import {
 import { deleteScale } from '@/db/repositories/scales';
 import { useDatabaseMutation } from '@/db/use-database-mutation';
 import { toLocalDate } from '@/domain/local-date';
-import { createScale, scaleSchema } from '@/domain/scale';
-import { MAX_LINE_LENGTH, normalizeLine } from '@/domain/text';
+import { createScale } from '@/domain/scale';
+import { scaleDetailsSchema, type ScaleDetails } from '@/domain/scale-details';
 import { useTranslation } from '@/i18n/use-translation';
 import { useServices } from '@/services/services-context';
 import { confirmAction } from '@/store/dialog';
@@ -29,12 +28,6 @@ import { confirmAction } from '@/store/dialog';
 import { getAddressText } from './known-scales';
 import { useRememberedScales } from './use-remembered-scales';
 import { useSaveScale } from './use-save-scale';
-
-const lineSchema = z.string().overwrite(normalizeLine).max(MAX_LINE_LENGTH, 'common.tooLong');
-const detailsSchema = scaleSchema.pick({ calibrationDueOn: true }).extend({
-  name: lineSchema.min(1, 'common.required'),
-  serialNumber: lineSchema,
-});
 
 export function ScaleDetailsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +43,7 @@ export function ScaleDetailsScreen(): ReactElement {
 
   const { name, serialNumber, calibrationDueOn } = scale;
   const { control, handleSubmit } = useForm({
-    resolver: createFormResolver(detailsSchema),
+    resolver: createFormResolver(scaleDetailsSchema),
     defaultValues: { name, serialNumber, calibrationDueOn },
   });
   const { field: calibration } = useController({ control, name: 'calibrationDueOn' });
@@ -61,7 +54,7 @@ export function ScaleDetailsScreen(): ReactElement {
     navigateBack();
   }
 
-  async function saveDetails(details: z.infer<typeof detailsSchema>): Promise<void> {
+  async function saveDetails(details: ScaleDetails): Promise<void> {
     await saveScale({ ...scale, ...details });
     leaveScreen();
   }

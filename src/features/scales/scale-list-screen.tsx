@@ -6,11 +6,12 @@ import { EmptyState, Row, RowGroup, Section, StackScreen } from '@/components/ui
 import { isCalibrationOverdue } from '@/domain/calibration';
 import { toLocalDate } from '@/domain/local-date';
 import { getScaleAddress, type Scale } from '@/domain/scale';
+import { joinDetails } from '@/domain/text';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
 
 import { AddByAddressRow, ListScaleRow } from './components/add-scale-rows';
-import { getAddressText, joinDetails, listKnownScales } from './known-scales';
+import { getAddressText, listKnownScales } from './known-scales';
 import { getAddScaleRoute, getScaleDetailsRoute } from './scale-routes';
 import { useCurrentTime } from './use-current-time';
 import { useRememberedScales } from './use-remembered-scales';

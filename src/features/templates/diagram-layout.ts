@@ -7,7 +7,9 @@ import {
   type LabelPlacement,
 } from '@/domain/balance-diagram';
 import { formatQuantity, type FigureFormat } from '@/domain/format-quantity';
+import { isFiniteNumber } from '@/domain/parse-decimal';
 import type { PointPosition, Template } from '@/domain/template';
+import { describeLimits } from '@/i18n/describe-balance';
 import type { Translate } from '@/i18n/translate';
 
 export const DIAGRAM_FONT_SIZE = 12;
@@ -48,10 +50,6 @@ export interface DiagramLayout {
   pointLabels: DiagramLabel[];
 }
 
-function isDrawable(value: number | null): value is number {
-  return Number.isFinite(value);
-}
-
 function createLabel(x: number, lines: string[], tone: Label['tone']): Label {
   const textWidth = Math.max(...lines.map((line) => estimateTextWidth(line, DIAGRAM_FONT_SIZE)));
   return { x, width: textWidth + LABEL_SLACK, lines, tone };
@@ -89,13 +87,12 @@ export function buildDiagramLayout(
 ): DiagramLayout {
   const { lemac, macLength, fwdLimit, aftLimit } = figures;
   const points = figures.points.flatMap(({ arm, ...point }) =>
-    isDrawable(arm) ? [{ ...point, arm }] : [],
+    isFiniteNumber(arm) ? [{ ...point, arm }] : [],
   );
-  const hasChord = isDrawable(lemac) && isDrawable(macLength) && macLength > 0;
-  const limits = [fwdLimit, aftLimit].filter(isDrawable);
+  const hasChord = isFiniteNumber(lemac) && isFiniteNumber(macLength) && macLength > 0;
+  const limits = describeLimits(figures, format, t);
   const arms = [
-    ...points.map(({ arm }) => arm),
-    ...limits,
+    ...[...points, ...limits].map(({ arm }) => arm),
     ...(hasChord ? [lemac, lemac + macLength] : []),
   ];
   const getX = createAxis([0, ...arms], width, AXIS_PADDING);
@@ -106,7 +103,7 @@ export function buildDiagramLayout(
   });
 
   const upperLabels = [createLabel(getX(0), [t('balance.datum')], 'secondary')];
-  const hasRange = isDrawable(fwdLimit) && isDrawable(aftLimit) && fwdLimit < aftLimit;
+  const hasRange = isFiniteNumber(fwdLimit) && isFiniteNumber(aftLimit) && fwdLimit < aftLimit;
   if (hasRange) {
     const text = t('templates.diagram.range', {
       from: formatArm(fwdLimit),
@@ -114,13 +111,7 @@ export function buildDiagramLayout(
     });
     upperLabels.push(createLabel(getX((fwdLimit + aftLimit) / 2), [text], 'success'));
   } else {
-    for (const [limit, key] of [
-      [fwdLimit, 'balance.forwardLimit'],
-      [aftLimit, 'balance.aftLimit'],
-    ] as const) {
-      if (!isDrawable(limit)) continue;
-      upperLabels.push(createLabel(getX(limit), [t(key, { value: formatArm(limit) })], 'success'));
-    }
+    for (const { arm, text } of limits) upperLabels.push(createLabel(getX(arm), [text], 'success'));
   }
 
   let chord: DiagramLayout['chord'] = null;
@@ -140,7 +131,7 @@ export function buildDiagramLayout(
     datumX: getX(0),
     chord,
     limitRange: hasRange ? getSpan(fwdLimit, aftLimit) : null,
-    limitXs: limits.map(getX),
+    limitXs: limits.map(({ arm }) => getX(arm)),
     upperLabels: placeLabels(upperLabels, width),
     pointLabels: placePointLabels(pointMarks, width),
   };

@@ -1,7 +1,8 @@
 import type { LocalizedText } from '@/domain/language';
 import type { PointPosition, TemplateSummary } from '@/domain/template';
 import type { StandardLabels } from '@/domain/template-points';
-import { getUnitSymbol, type UnitSystem } from '@/domain/units';
+import { joinDetails } from '@/domain/text';
+import { formatUnitSymbols } from '@/domain/units';
 import { getTranslator, type Translate } from '@/i18n/translate';
 
 const WHEEL_POSITIONS = ['nose', 'tail', 'left', 'right'] satisfies PointPosition[];
@@ -24,18 +25,14 @@ export function getStandardLabels(t: Translate): StandardLabels {
   };
 }
 
-function formatUnitSymbols(unitSystem: UnitSystem): string {
-  return `${getUnitSymbol('weight', unitSystem)},\u00A0${getUnitSymbol('length', unitSystem)}`;
-}
-
 /** For example "Tricycle · 3 points · lb, in". */
 export function describeTemplate(
   template: Pick<TemplateSummary, 'gearType' | 'pointCount' | 'unitSystem'>,
   t: Translate,
 ): string {
-  return [
+  return joinDetails(
     t(`templates.gearType.${template.gearType}`),
     t('templates.pointCount', { count: template.pointCount }),
     formatUnitSymbols(template.unitSystem),
-  ].join(' · ');
+  );
 }

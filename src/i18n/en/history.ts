@@ -1,5 +1,5 @@
 export const history = {
-  reportCount: { one: '1 report', other: '%{formattedCount} reports' },
+  reportCount: { one: '1 report', other: '%{number} reports' },
   reportNumber: 'No. %{number}',
   superseded: 'Superseded',
   sharedNumber: 'Duplicate number',

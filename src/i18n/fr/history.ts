@@ -1,7 +1,7 @@
 import type { Messages } from '../en';
 
 export const history: Messages['history'] = {
-  reportCount: { one: '%{formattedCount} rapport', other: '%{formattedCount} rapports' },
+  reportCount: { one: '%{number} rapport', other: '%{number} rapports' },
   reportNumber: 'N°\u00A0%{number}',
   superseded: 'Remplacé',
   sharedNumber: 'Numéro en double',

@@ -1,7 +1,7 @@
 import type { Messages } from '../en';
 
 export const history: Messages['history'] = {
-  reportCount: { one: '1 rapor', other: '%{formattedCount} rapor' },
+  reportCount: { one: '1 rapor', other: '%{number} rapor' },
   reportNumber: 'No. %{number}',
   superseded: 'Yenisi var',
   sharedNumber: 'Yinelenen numara',

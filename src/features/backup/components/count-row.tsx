@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Row, Text, type IconName } from '@/components/ui';
+import { getCountParameters } from '@/i18n/count-parameters';
 import { useTranslation } from '@/i18n/use-translation';
-
-import { getCountParameters } from '../format-amounts';
 
 const ICONS = {
   reports: 'document-text-outline',

@@ -9,9 +9,9 @@ import {
   StackScreen,
   Text,
 } from '@/components/ui';
+import { getCountParameters } from '@/i18n/count-parameters';
 import { useTranslation } from '@/i18n/use-translation';
 
-import { getCountParameters } from '../format-amounts';
 import type { RestoredBackup } from '../use-restore';
 import { CountRow } from './count-row';
 import { HeadlineCard } from './headline-card';

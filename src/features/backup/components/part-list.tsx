@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Notice, Row, RowGroup, Section } from '@/components/ui';
+import { joinDetails } from '@/domain/text';
+import { getCountParameters } from '@/i18n/count-parameters';
 import { useTranslation } from '@/i18n/use-translation';
 
 import { PART_LIMITS } from '../backup-limits';
-import { formatByteCount, getCountParameters } from '../format-amounts';
+import { formatByteCount } from '../format-byte-count';
 import type { BackupInProgress } from '../use-backup';
 
 interface PartListProps {
@@ -56,7 +58,10 @@ export function PartList({ backup: { plan, sharedFiles }, onShare }: PartListPro
                   ? t('backup.parts.single')
                   : t('backup.parts.part', { partNumber: index + 1, partCount })
               }
-              subtitle={`${size} · ${t(file ? 'backup.parts.shareAgain' : 'backup.parts.notShared')}`}
+              subtitle={joinDetails(
+                size,
+                t(file ? 'backup.parts.shareAgain' : 'backup.parts.notShared'),
+              )}
               onPress={() => onShare(index)}
             />
           );

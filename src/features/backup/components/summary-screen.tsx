@@ -10,10 +10,10 @@ import {
   SwitchRow,
   Text,
 } from '@/components/ui';
+import { getCountParameters } from '@/i18n/count-parameters';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
 
-import { getCountParameters } from '../format-amounts';
 import type { InspectedBackup } from '../use-restore';
 import { CountRow } from './count-row';
 import { HeadlineCard } from './headline-card';

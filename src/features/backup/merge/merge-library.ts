@@ -5,7 +5,8 @@ import { listScales, saveScale } from '@/db/repositories/scales';
 import { listTemplates, saveTemplate } from '@/db/repositories/templates';
 import { LANGUAGES, resolveText, type LocalizedText } from '@/domain/language';
 import type { Brand, Template } from '@/domain/template';
-import { createSearchKey, MAX_MODEL_LENGTH } from '@/domain/text';
+import { appendNameSuffix } from '@/domain/template-names';
+import { createSearchKey } from '@/domain/text';
 
 import type { Library } from '../backup-format';
 
@@ -102,12 +103,11 @@ function getModelKeys(brandId: string, model: LocalizedText): string[] {
   return LANGUAGES.map((language) => `${brandId}/${createSearchKey(resolveText(model, language))}`);
 }
 
-/** `name`, or else "name (2)", "name (3)" and so on, shortened to stay a valid model name. */
+/** `name`, or else "name (2)", "name (3)" and so on. */
 function createUniqueName(name: string, isTaken: (candidate: string) => boolean): string {
   let candidate = name;
   for (let number = 2; isTaken(candidate); number += 1) {
-    const suffix = ` (${number})`;
-    candidate = name.slice(0, MAX_MODEL_LENGTH - suffix.length).trimEnd() + suffix;
+    candidate = appendNameSuffix(name, ` (${number})`);
   }
   return candidate;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SectionHeader } from '@/components/ui';
-import { formatNumber } from '@/domain/format-number';
+import { getCountParameters } from '@/i18n/count-parameters';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
 
@@ -12,11 +12,11 @@ interface MonthHeaderProps {
 
 export function MonthHeader({ startTime, reportCount }: MonthHeaderProps): ReactElement {
   const { t, language } = useTranslation();
-  const formattedCount = formatNumber(reportCount, language, { fractionDigits: 0 });
+
   return (
     <SectionHeader
       label={formatDate(startTime, 'monthYear', language)}
-      trailingText={t('history.reportCount', { count: reportCount, formattedCount })}
+      trailingText={t('history.reportCount', getCountParameters(reportCount, language))}
     />
   );
 }

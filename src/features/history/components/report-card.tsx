@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { LimitBadge } from '@/components/limit-badge';
 import { Card, Figure, Text } from '@/components/ui';
 import type { ReportSummary } from '@/db/repositories/report-list';
+import { joinDetails } from '@/domain/text';
+import { getReportRoute } from '@/features/reports/report-routes';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
 import { spacing } from '@/theme';
@@ -20,7 +22,7 @@ export function ReportCard({ summary }: { summary: ReportSummary }): ReactElemen
   const date = formatDate(weighing.performedAt, 'dayMonth', language);
   const number = t('history.reportNumber', { number: report.number });
   return (
-    <Card onPress={() => router.push(`/reports/${report.id}`)} style={styles.card}>
+    <Card onPress={() => router.push(getReportRoute(report.id))} style={styles.card}>
       <View style={styles.line}>
         <Text variant="subheading" style={styles.text}>
           {weighing.registration}
@@ -39,7 +41,7 @@ export function ReportCard({ summary }: { summary: ReportSummary }): ReactElemen
       </View>
       <View style={styles.line}>
         <Text variant="secondary" tone="tertiary" style={styles.text}>
-          {t(`balance.resultKind.${figures.kind}`)} · {number}
+          {joinDetails(t(`balance.resultKind.${figures.kind}`), number)}
         </Text>
         <ReportMarks summary={summary} />
       </View>

@@ -10,6 +10,7 @@ import type { Language } from '@/domain/language';
 import { AircraftLine } from '@/features/history/components/aircraft-line';
 import { ReportMarks } from '@/features/history/components/report-marks';
 import { useKeyFigures } from '@/features/history/use-key-figures';
+import { getReportRoute } from '@/features/reports/report-routes';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
 import { spacing, useTheme } from '@/theme';
@@ -29,7 +30,7 @@ export function RecentReportRow({ summary }: { summary: ReportSummary }): ReactE
   const figures = useKeyFigures(summary);
   return (
     <Touchable
-      onPress={() => router.push(`/reports/${summary.report.id}`)}
+      onPress={() => router.push(getReportRoute(summary.report.id))}
       style={[styles.row, { borderTopColor: colors.border }]}
       pressedStyle={{ backgroundColor: colors.control }}
     >

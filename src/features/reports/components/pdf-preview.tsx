@@ -5,10 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Section, Text } from '@/components/ui';
 import { LANGUAGE_NAMES } from '@/domain/language';
 import type { Report } from '@/domain/report';
-import { getUnitSymbol } from '@/domain/units';
+import { joinDetails } from '@/domain/text';
+import { formatUnitSymbols } from '@/domain/units';
 import { useTranslation } from '@/i18n/use-translation';
 import { sizes, spacing, useTheme } from '@/theme';
 
+import { getPdfRoute } from '../report-routes';
 import type { PdfFile } from '../use-pdf-file';
 import { PdfContent } from './pdf-content';
 
@@ -22,10 +24,8 @@ export function PdfPreview({ report, pdfFile }: PdfPreviewProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { language, unitSystem } = report.printedDetails.presentation;
-  const units = [getUnitSymbol('weight', unitSystem), getUnitSymbol('length', unitSystem)];
-  const presentationText = `${LANGUAGE_NAMES[language]} · ${units.join(', ')}`;
-  const openPdf = (): void =>
-    router.push({ pathname: '/reports/[id]/pdf', params: { id: report.id } });
+  const presentationText = joinDetails(LANGUAGE_NAMES[language], formatUnitSymbols(unitSystem));
+  const openPdf = (): void => router.push(getPdfRoute(report.id));
 
   return (
     <Section label={t('reports.pdf.title')} trailingText={presentationText}>

@@ -5,11 +5,14 @@ import type { ReactElement } from 'react';
 import { Notice, Row, RowGroup, type Action } from '@/components/ui';
 import type { RelatedReports, ReportLink } from '@/db/repositories/reports';
 import type { Report } from '@/domain/report';
+import { joinDetails } from '@/domain/text';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
 
+import { getReportRoute } from '../report-routes';
+
 function openReport({ id }: ReportLink): void {
-  router.push({ pathname: '/reports/[id]', params: { id } });
+  router.push(getReportRoute(id));
 }
 
 export function RelatedReportNotices({
@@ -67,7 +70,7 @@ export function SupersededReportRow({
         icon="time-outline"
         iconTone="neutral"
         title={t('reports.supersedes.title', { number: superseded.number })}
-        subtitle={link ? date : `${date} · ${t('reports.supersedes.notStored')}`}
+        subtitle={joinDetails(date, link === null && t('reports.supersedes.notStored'))}
         onPress={link ? () => openReport(link) : undefined}
       />
     </RowGroup>

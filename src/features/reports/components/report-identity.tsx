@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui';
 import type { SavedReport } from '@/domain/report';
 import { getAircraftName } from '@/domain/template';
+import { joinDetails } from '@/domain/text';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
 
@@ -16,7 +17,7 @@ export function ReportIdentity({ savedReport }: { savedReport: SavedReport }): R
       <Row
         icon="airplane-outline"
         title={getAircraftName(savedReport.weighing.templateSnapshot, language)}
-        subtitle={`${t('pdf.number', { number })} · ${date}`}
+        subtitle={joinDetails(t('pdf.number', { number }), date)}
       />
     </RowGroup>
   );

@@ -10,6 +10,7 @@ import {
 import { formatQuantity } from '@/domain/format-quantity';
 import { resolveText } from '@/domain/language';
 import { getPointLoads } from '@/domain/weighing-result';
+import { describeLimits } from '@/i18n/describe-balance';
 
 import type { ReportDocument } from './report-document';
 
@@ -36,14 +37,9 @@ interface CgDrawingLayout {
 
 export function layOutCgDrawing(document: ReportDocument, width: number): CgDrawingLayout {
   const { weighing, result, format, t } = document;
-  const { fwdLimit, aftLimit } = weighing.templateSnapshot;
+
   const formatArm = (arm: number): string => formatQuantity(arm, 'length', format).value;
-  const limits = [
-    { arm: fwdLimit, key: 'balance.forwardLimit' } as const,
-    { arm: aftLimit, key: 'balance.aftLimit' } as const,
-  ].flatMap(({ arm, key }) =>
-    arm === null ? [] : [{ arm, text: t(key, { value: formatArm(arm) }) }],
-  );
+  const limits = describeLimits(weighing.templateSnapshot, format, t);
   const points = listPointMarks(document);
 
   const arms = [0, result.cgLength, ...[...limits, ...points].map(({ arm }) => arm)];

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, RowBlock, RowGroup, Section, Text, Touchable } from '@/components/ui';
 import { resolveText } from '@/domain/language';
 import type { TemplateSource } from '@/domain/template';
+import { joinDetails } from '@/domain/text';
 import { useTranslation } from '@/i18n/use-translation';
 import { spacing } from '@/theme';
 
@@ -22,7 +23,7 @@ function SourceRow({ source }: { source: TemplateSource }): ReactElement {
         <View style={styles.texts}>
           <Text>{resolveText(source.title, language)}</Text>
           <Text variant="secondary" tone="tertiary">
-            {host ? `${sourceType} · ${host}` : sourceType}
+            {joinDetails(sourceType, host)}
           </Text>
         </View>
         {host && <Icon name="open-outline" size={18} tone="accent" />}

@@ -6,7 +6,7 @@ import { useUpdateWeighing } from '@/db/use-weighing';
 import { replaceTemplate } from '@/domain/create-weighing';
 import type { TemplateSnapshot } from '@/domain/template';
 import type { Weighing } from '@/domain/weighing';
-import type { Details } from '@/domain/weighing-details';
+import { hasEnteredFigures, type Details } from '@/domain/weighing-details';
 import { useTranslation } from '@/i18n/use-translation';
 import { useServices } from '@/services/services-context';
 import { confirmAction } from '@/store/dialog';
@@ -27,9 +27,8 @@ export function AircraftSection({ weighing, control }: AircraftSectionProps): Re
     const { id, updatedAt } = weighing.templateSnapshot;
     if (template.id === id && template.updatedAt === updatedAt) return;
 
-    const hasFigures = weighing.step !== 'details' || weighing.armsMeasuredAt !== null;
     const canReplace =
-      !hasFigures ||
+      !hasEnteredFigures(weighing) ||
       (await confirmAction({
         title: t('weighing.details.changeTemplate.title'),
         message: t('weighing.details.changeTemplate.message'),

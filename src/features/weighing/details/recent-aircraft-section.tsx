@@ -4,6 +4,7 @@ import { Row, RowGroup, Section } from '@/components/ui';
 import { listRecentAircraft } from '@/db/repositories/recent-aircraft';
 import { useDatabaseQuery } from '@/db/use-database-query';
 import { getAircraftName } from '@/domain/template';
+import { joinDetails } from '@/domain/text';
 import type { Weighing } from '@/domain/weighing';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
@@ -37,10 +38,10 @@ export function RecentAircraftSection({
             key={weighing.id}
             icon="airplane-outline"
             title={weighing.registration}
-            subtitle={[
+            subtitle={joinDetails(
               getAircraftName(weighing.templateSnapshot, language),
-              formatDate(weighing.performedAt, 'shortDate', language).replace(/ /g, '\u00A0'),
-            ].join(' · ')}
+              formatDate(weighing.performedAt, 'shortDate', language),
+            )}
             onPress={() => onSelect(weighing)}
           />
         ))}

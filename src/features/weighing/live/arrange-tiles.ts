@@ -1,4 +1,7 @@
+import { splitIntoChunks } from '@/domain/split-into-chunks';
 import type { PointPosition } from '@/domain/template';
+
+const TILES_PER_ROW = 2;
 
 /** Rows of one or two points, as the aircraft is seen from above with its nose at the top. */
 export function arrangeTiles<Point extends { position: PointPosition }>(
@@ -13,15 +16,9 @@ export function arrangeTiles<Point extends { position: PointPosition }>(
     (_, index) => [leftPoints[index], rightPoints[index]].filter((point) => point !== undefined),
   );
   return [
-    ...splitIntoPairs(selectPoints('nose')),
+    ...splitIntoChunks(selectPoints('nose'), TILES_PER_ROW),
     ...mainRows,
-    ...splitIntoPairs(selectPoints('other')),
-    ...splitIntoPairs(selectPoints('tail')),
+    ...splitIntoChunks(selectPoints('other'), TILES_PER_ROW),
+    ...splitIntoChunks(selectPoints('tail'), TILES_PER_ROW),
   ];
-}
-
-function splitIntoPairs<Point>(points: readonly Point[]): Point[][] {
-  return Array.from({ length: Math.ceil(points.length / 2) }, (_, index) =>
-    points.slice(2 * index, 2 * index + 2),
-  );
 }

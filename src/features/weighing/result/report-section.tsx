@@ -5,6 +5,7 @@ import { Row, RowGroup, Section, SwitchRow } from '@/components/ui';
 import { useUpdateWeighing } from '@/db/use-weighing';
 import type { SavedReport } from '@/domain/report';
 import { getAircraftName } from '@/domain/template';
+import { joinDetails } from '@/domain/text';
 import type { Weighing } from '@/domain/weighing';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
@@ -23,7 +24,7 @@ export function ReportSection({ weighing, previousReport }: ReportSectionProps):
   const { mutate: updateWeighing } = useUpdateWeighing(weighing.id);
   const signerName = useSettings((settings) => settings.signerName);
   const signerLicenceNumber = useSettings((settings) => settings.signerLicenceNumber);
-  const signer = [signerName, signerLicenceNumber].filter((text) => text !== '').join(' · ');
+  const signer = joinDetails(signerName, signerLicenceNumber);
 
   return (
     <Section label={t('weighing.result.report')}>
@@ -31,7 +32,10 @@ export function ReportSection({ weighing, previousReport }: ReportSectionProps):
         <Row
           icon="airplane-outline"
           title={t('weighing.details.title')}
-          subtitle={`${weighing.registration} · ${getAircraftName(weighing.templateSnapshot, language)}`}
+          subtitle={joinDetails(
+            weighing.registration,
+            getAircraftName(weighing.templateSnapshot, language),
+          )}
           onPress={() => router.push(getStepRoute(weighing.id, 'details'))}
         />
         <Row

@@ -6,6 +6,7 @@ import { useUpdateWeighing } from '@/db/use-weighing';
 import { hasCompleteDetails } from '@/domain/weighing-details';
 import { calculateResult } from '@/domain/weighing-result';
 import { beginEditing } from '@/domain/weighing-transitions';
+import { getReportRoute } from '@/features/reports/report-routes';
 import { useSaveReport } from '@/features/reports/use-save-report';
 import { useTranslation } from '@/i18n/use-translation';
 
@@ -31,7 +32,7 @@ function WeighingResult({ weighing }: WeighingProps): ReactElement {
     const reportId = await saveReport(weighing.id);
     playHaptic('success');
     if (router.canDismiss()) router.dismissAll();
-    router.push(`/reports/${reportId}`);
+    router.push(getReportRoute(reportId));
   }
 
   return (

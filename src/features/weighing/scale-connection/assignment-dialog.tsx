@@ -5,11 +5,11 @@ import { Button, Dialog, Row, SegmentedControl, Text, type IconName } from '@/co
 import type { WeighingUpdate } from '@/db/use-weighing';
 import { resolveText } from '@/domain/language';
 import { getScaleAddress, type Scale } from '@/domain/scale';
+import { joinDetails } from '@/domain/text';
 import { READING_SOURCES, type Reading, type Weighing } from '@/domain/weighing';
 import { assignScale, nameTypedScale } from '@/domain/weighing-transitions';
 import { ListScaleRow } from '@/features/scales/components/add-scale-rows';
 import { ScaleStatus } from '@/features/scales/components/scale-status';
-import { joinDetails } from '@/features/scales/known-scales';
 import { useTranslation } from '@/i18n/use-translation';
 import { spacing } from '@/theme';
 

@@ -4,9 +4,9 @@ import { Badge, Button, Row } from '@/components/ui';
 import type { FigureFormat } from '@/domain/format-quantity';
 import { resolveText } from '@/domain/language';
 import type { Scale } from '@/domain/scale';
+import { joinDetails } from '@/domain/text';
 import type { Reading } from '@/domain/weighing';
 import { ScaleStatus } from '@/features/scales/components/scale-status';
-import { joinDetails } from '@/features/scales/known-scales';
 import { useTranslation } from '@/i18n/use-translation';
 
 interface PointRowProps {
@@ -14,6 +14,11 @@ interface PointRowProps {
   scale: Scale | undefined;
   format: FigureFormat;
   onPress: () => void;
+}
+
+/** A newly found scale is named after its serial number. */
+function describeScale({ name, serialNumber }: Scale): string {
+  return joinDetails(name, serialNumber !== name && serialNumber);
 }
 
 export function PointRow({ reading, scale, format, onPress }: PointRowProps): ReactElement {
@@ -41,9 +46,7 @@ export function PointRow({ reading, scale, format, onPress }: PointRowProps): Re
   return (
     <Row
       title={point}
-      subtitle={
-        scale ? joinDetails(scale.name, scale.serialNumber) : t('scales.connection.noScaleNamed')
-      }
+      subtitle={scale ? describeScale(scale) : t('scales.connection.noScaleNamed')}
       trailing={
         scale && !isTyped ? (
           <ScaleStatus scaleId={scale.id} format={format} />

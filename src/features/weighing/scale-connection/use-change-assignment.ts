@@ -6,7 +6,7 @@ import type { WeighingUpdate } from '@/db/use-weighing';
 import { isScaleResponding } from '@/domain/live-scale';
 import type { Scale } from '@/domain/scale';
 import { proposeAssignments, recordAssignments } from '@/domain/scale-assignment';
-import { useLiveScales } from '@/features/scales/live-scales';
+import { getLiveScales } from '@/features/scales/live-scales';
 
 import { useConfirmRecapture } from '../use-confirm-recapture';
 
@@ -27,7 +27,7 @@ export function useChangeAssignment(
         );
         const now = Date.now();
         for (const scale of recordAssignments(weighing, scales)) {
-          const isSeen = isScaleResponding(useLiveScales.getState()[scale.id]);
+          const isSeen = isScaleResponding(getLiveScales()[scale.id]);
           saveScale(transaction, {
             ...scale,
             lastSeen: isSeen ? now : scale.lastSeen,

@@ -13,11 +13,3 @@ export function formatByteCount(byteCount: number, language: Language): string {
   const size = formatNumber(Math.max(value, MIN_DISPLAYED_SIZE), language, options);
   return getTranslator(language)(isGigabytes ? 'backup.gigabytes' : 'backup.megabytes', { size });
 }
-
-/** The parameters of a plural message: `count` selects its form and `number` is printed. */
-export function getCountParameters(
-  count: number,
-  language: Language,
-): { count: number; number: string } {
-  return { count, number: formatNumber(count, language, { fractionDigits: 0 }) };
-}
