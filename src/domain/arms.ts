@@ -41,10 +41,13 @@ export function deriveArm(position: PointPosition, measurements: TapeMeasurement
   return position === 'tail' ? datumToMains + wheelbase : datumToMains;
 }
 
+export interface PositionedArm {
+  position: PointPosition;
+  arm: number | null;
+}
+
 /** Finds a nose that is not forward of the main points, or a tail not aft: usually a wrong sign. */
-export function findMisplacedPosition(
-  points: readonly { position: PointPosition; arm: number | null }[],
-): 'nose' | 'tail' | null {
+export function findMisplacedPosition(points: readonly PositionedArm[]): 'nose' | 'tail' | null {
   const mainArms = points.flatMap(({ position, arm }) =>
     arm !== null && (position === 'left' || position === 'right') ? [arm] : [],
   );

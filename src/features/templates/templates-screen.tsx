@@ -24,7 +24,7 @@ export function TemplatesScreen(): ReactElement {
   if (visibility === 'hidden' && hiddenCount === 0) setVisibility('visible');
 
   return (
-    <TabScreen title={t('templates.title')} isScrollable={false}>
+    <TabScreen title={t('ui.tabs.templates')} isScrollable={false}>
       <View style={styles.controls}>
         <SearchField
           placeholder={t('templates.searchPlaceholder')}

@@ -38,7 +38,6 @@ export const reports = {
     subtitle: 'In another language or other units',
     message:
       'It is made from the saved record and marked as a copy. The issued PDF stays as it is.',
-    language: 'Language',
     units: 'Units',
     share: 'Share copy',
     print: 'Print copy',

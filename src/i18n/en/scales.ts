@@ -35,7 +35,6 @@ export const scales = {
       'Aplomb needs it to find your scales and read their weights over wifi. Allow it in the phone’s settings. Until then, weights are entered manually.',
   },
   connection: {
-    points: 'Weighing points',
     assignedCount: '%{assigned} of %{total} assigned',
     noScale: 'No scale yet',
     noScaleNamed: 'No scale named',

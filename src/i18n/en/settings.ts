@@ -4,7 +4,6 @@ export const settings = {
   decimals: {
     title: 'Decimal places',
     subtitle: 'Rounds only what is shown, as below',
-    weight: 'Weight',
   },
   display: 'Display',
   language: { title: 'Language', subtitle: 'For the app and for new reports' },

@@ -1,5 +1,4 @@
 export const templates = {
-  title: 'Templates',
   searchPlaceholder: 'Search brand or model',
   newTemplate: 'New template',
   editTemplate: 'Edit template',

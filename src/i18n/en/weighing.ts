@@ -57,10 +57,6 @@ export const weighing = {
     },
     wheelbaseNotPositive: 'The wheelbase must be more than 0.',
     apply: 'Use these arms',
-    misplaced: {
-      nose: 'The nose point is not forward of the main points. Check the signs.',
-      tail: 'The tail point is not aft of the main points. Check the signs.',
-    },
   },
   live: {
     capture: 'Capture',
@@ -78,7 +74,6 @@ export const weighing = {
     setTare: 'Set tare',
     reconnect: 'Reconnect',
     typeIt: 'Type it',
-    assign: 'Assign',
   },
   status: {
     stable: 'Stable',
@@ -145,16 +140,13 @@ export const weighing = {
   result: {
     title: 'Result',
     readings: 'Readings',
-    report: 'Report',
     editValues: 'Edit values',
     saveReport: 'Save report',
     recapture: 'Recapture',
     recaptureTitle: 'Weigh again?',
     recaptureMessage:
       'The weights captured from the scales will be cleared. Tares, typed weights, corrections and photos stay.',
-    signer: 'Weighed by',
     noSigner: 'Add your name and licence number',
-    supersedes: 'Supersedes No. %{number}',
     incompleteDetails: 'A detail or an arm is missing or too long',
   },
 };

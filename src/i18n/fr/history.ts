@@ -2,7 +2,6 @@ import type { Messages } from '../en';
 
 export const history: Messages['history'] = {
   reportCount: { one: '%{number} rapport', other: '%{number} rapports' },
-  reportNumber: 'N°\u00A0%{number}',
   superseded: 'Remplacé',
   sharedNumber: 'Numéro en double',
   empty: {
@@ -14,8 +13,7 @@ export const history: Messages['history'] = {
     message: 'Vérifiez l’immatriculation, ou élargissez les filtres de modèle et de date.',
     clear: 'Effacer les filtres',
   },
-  registration: 'Immatriculation',
-  template: { title: 'Modèle', all: 'Tous les modèles', hidden: 'Modèle masqué' },
+  template: { all: 'Tous les modèles', hidden: 'Modèle masqué' },
   dates: {
     title: 'Date de la pesée',
     all: 'Toute date',
@@ -32,17 +30,12 @@ export const history: Messages['history'] = {
     export: 'Exporter en CSV',
     progress: 'Préparation du fichier CSV',
     fileName: 'Historique-des-pesees',
-    report: 'Rapport',
     date: 'Date',
     time: 'Heure',
     aircraft: 'Aéronef',
-    serial: 'Numéro de série',
-    operator: 'Exploitant',
-    location: 'Lieu',
     resultKind: 'Type de masse',
     limitStatus: 'Centrage',
     signer: 'Signataire',
-    remarks: 'Remarques',
     yes: 'Oui',
     no: 'Non',
   },

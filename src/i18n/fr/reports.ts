@@ -44,7 +44,6 @@ export const reports: Messages['reports'] = {
     subtitle: 'Dans une autre langue ou d’autres unités',
     message:
       'Elle est établie à partir du rapport enregistré et porte la mention «\u00A0copie\u00A0». Le PDF émis reste inchangé.',
-    language: 'Langue',
     units: 'Unités',
     share: 'Partager la copie',
     print: 'Imprimer la copie',

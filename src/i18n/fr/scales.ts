@@ -37,7 +37,6 @@ export const scales: Messages['scales'] = {
       'Aplomb en a besoin pour trouver vos balances et lire leurs masses par wifi. Autorisez-le dans les réglages du téléphone. D’ici là, les masses se saisissent à la main.',
   },
   connection: {
-    points: 'Points de pesée',
     assignedCount: 'Attribués\u00A0: %{assigned} sur %{total}',
     noScale: 'Pas encore de balance',
     noScaleNamed: 'Balance non précisée',

@@ -6,7 +6,6 @@ export const settings: Messages['settings'] = {
   decimals: {
     title: 'Décimales',
     subtitle: 'Seul l’affichage est arrondi, comme ci-dessous',
-    weight: 'Masse',
   },
   display: 'Affichage',
   language: { title: 'Langue', subtitle: 'Pour l’application et les nouveaux rapports' },

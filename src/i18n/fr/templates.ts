@@ -1,7 +1,6 @@
 import type { Messages } from '../en';
 
 export const templates: Messages['templates'] = {
-  title: 'Modèles',
   searchPlaceholder: 'Marque ou modèle',
   newTemplate: 'Nouveau modèle',
   editTemplate: 'Modifier le modèle',

@@ -60,10 +60,6 @@ export const weighing: Messages['weighing'] = {
     },
     wheelbaseNotPositive: 'L’empattement doit être supérieur à 0.',
     apply: 'Utiliser ces bras',
-    misplaced: {
-      nose: 'Le point avant n’est pas en avant des points principaux. Vérifiez les signes.',
-      tail: 'Le point de queue n’est pas en arrière des points principaux. Vérifiez les signes.',
-    },
   },
   live: {
     capture: 'Relever',
@@ -82,7 +78,6 @@ export const weighing: Messages['weighing'] = {
     setTare: 'Tarer',
     reconnect: 'Réessayer',
     typeIt: 'Saisir',
-    assign: 'Attribuer',
   },
   status: {
     stable: 'Stable',
@@ -153,16 +148,13 @@ export const weighing: Messages['weighing'] = {
   result: {
     title: 'Résultat',
     readings: 'Relevés',
-    report: 'Rapport',
     editValues: 'Modifier',
     saveReport: 'Enregistrer le rapport',
     recapture: 'Repeser',
     recaptureTitle: 'Peser à nouveau\u00A0?',
     recaptureMessage:
       'Les masses relevées sur les balances seront effacées. Les tares, masses saisies, corrections et photos sont conservées.',
-    signer: 'Pesée effectuée par',
     noSigner: 'Ajoutez votre nom et votre numéro de licence',
-    supersedes: 'Annule et remplace le n°\u00A0%{number}',
     incompleteDetails: 'Un renseignement ou un bras de levier est manquant ou trop long',
   },
 };

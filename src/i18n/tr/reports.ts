@@ -43,7 +43,6 @@ export const reports: Messages['reports'] = {
     subtitle: 'Başka bir dilde veya birimde',
     message:
       'Kopya kayıtlı rapordan hazırlanır ve kopya olarak işaretlenir. Düzenlenen PDF değişmez.',
-    language: 'Dil',
     units: 'Birimler',
     share: 'Kopyayı paylaş',
     print: 'Kopyayı yazdır',

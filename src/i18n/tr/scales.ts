@@ -37,7 +37,6 @@ export const scales: Messages['scales'] = {
       'Aplomb, terazilerinizi bulmak ve ağırlıkları wifi üzerinden okumak için bu izne ihtiyaç duyar. Telefonun ayarlarından izin verin. O zamana kadar ağırlıklar elle girilir.',
   },
   connection: {
-    points: 'Tartım noktaları',
     assignedCount: '%{assigned}/%{total} atandı',
     noScale: 'Henüz terazi yok',
     noScaleNamed: 'Terazi belirtilmedi',

@@ -6,7 +6,6 @@ export const settings: Messages['settings'] = {
   decimals: {
     title: 'Ondalık basamak',
     subtitle: 'Yalnızca gösterim yuvarlanır; örnek aşağıda',
-    weight: 'Ağırlık',
   },
   display: 'Ekran',
   language: { title: 'Dil', subtitle: 'Uygulama ve yeni raporlar için' },

@@ -1,7 +1,6 @@
 import type { Messages } from '../en';
 
 export const templates: Messages['templates'] = {
-  title: 'Şablonlar',
   searchPlaceholder: 'Marka veya model ara',
   newTemplate: 'Yeni şablon',
   editTemplate: 'Şablonu düzenle',

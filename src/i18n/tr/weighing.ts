@@ -59,10 +59,6 @@ export const weighing: Messages['weighing'] = {
     },
     wheelbaseNotPositive: 'Dingil mesafesi 0’dan büyük olmalıdır.',
     apply: 'Bu kolları kullan',
-    misplaced: {
-      nose: 'Burun noktası ana noktaların önünde değil. İşaretleri kontrol edin.',
-      tail: 'Kuyruk noktası ana noktaların arkasında değil. İşaretleri kontrol edin.',
-    },
   },
   live: {
     capture: 'Değerleri al',
@@ -80,7 +76,6 @@ export const weighing: Messages['weighing'] = {
     setTare: 'Dara gir',
     reconnect: 'Bağlan',
     typeIt: 'Elle gir',
-    assign: 'Ata',
   },
   status: {
     stable: 'Kararlı',
@@ -148,16 +143,13 @@ export const weighing: Messages['weighing'] = {
   result: {
     title: 'Sonuç',
     readings: 'Okunan değerler',
-    report: 'Rapor',
     editValues: 'Düzenle',
     saveReport: 'Raporu kaydet',
     recapture: 'Yeniden tart',
     recaptureTitle: 'Yeniden tartılsın mı?',
     recaptureMessage:
       'Terazilerden alınan ağırlıklar silinecek. Daralar, elle girilen ağırlıklar, düzeltmeler ve fotoğraflar korunur.',
-    signer: 'Tartımı yapan',
     noSigner: 'Adınızı ve lisans numaranızı ekleyin',
-    supersedes: '%{number} no.lu raporun yerine geçer',
     incompleteDetails: 'Bir bilgi veya kol eksik ya da çok uzun',
   },
 };

@@ -47,7 +47,7 @@ export function HistoryFilters({
   return (
     <View style={styles.filters}>
       <SearchField
-        placeholder={t('history.registration')}
+        placeholder={t('weighing.details.registration')}
         value={filter.registration}
         onChange={(registration) => onChange({ registration })}
       />

@@ -20,7 +20,7 @@ export function ReportCard({ summary }: { summary: ReportSummary }): ReactElemen
   const { report, weighing } = summary;
   const figures = useKeyFigures(summary);
   const date = formatDate(weighing.performedAt, 'dayMonth', language);
-  const number = t('history.reportNumber', { number: report.number });
+  const number = t('pdf.number', { number: report.number });
   return (
     <Card onPress={() => router.push(getReportRoute(report.id))} style={styles.card}>
       <View style={styles.line}>

@@ -34,13 +34,13 @@ export function TemplateFilterChip({
         return { value: id, name: `${brandName} ${label}`, group: brandName, label, description };
       }),
     );
-    const title = t('history.template.title');
+    const title = t('templates.template');
     const pickedId = await pickOption({ title, options, value: templateId });
     if (pickedId !== null) onChange(pickedId);
   }
 
   // The chosen template can be deleted once its last report is gone.
-  const fallbackLabel = t(templateId === null ? 'history.template.all' : 'history.template.title');
+  const fallbackLabel = t(templateId === null ? 'history.template.all' : 'templates.template');
   return (
     <FilterChip
       label={template ? getAircraftName(template, language) : fallbackLabel}

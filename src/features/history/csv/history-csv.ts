@@ -72,18 +72,16 @@ function createColumns({ language, unitSystem }: CsvSettings): Column[] {
 
   return [
     // A bare "2027-003" could be read as March 2027.
-    defineText('history.csv.report', ({ report: { number } }) =>
-      t('history.reportNumber', { number }),
-    ),
+    defineText('reports.title', ({ report: { number } }) => t('pdf.number', { number })),
     defineTime('history.csv.date', 0, 10),
     defineTime('history.csv.time', 11, 16),
-    defineText('history.registration', ({ weighing }) => weighing.registration),
+    defineText('weighing.details.registration', ({ weighing }) => weighing.registration),
     defineText('history.csv.aircraft', ({ weighing }) =>
       getAircraftName(weighing.templateSnapshot, language),
     ),
-    defineText('history.csv.serial', ({ weighing }) => weighing.serial),
-    defineText('history.csv.operator', ({ weighing }) => weighing.operator),
-    defineText('history.csv.location', ({ weighing }) => weighing.location),
+    defineText('weighing.details.serial', ({ weighing }) => weighing.serial),
+    defineText('weighing.details.operator', ({ weighing }) => weighing.operator),
+    defineText('weighing.details.location', ({ weighing }) => weighing.location),
     defineText('history.csv.resultKind', ({ figures }) => t(`balance.resultKind.${figures.kind}`)),
     defineNumber('balance.weight', 'weight', ({ weight }) => weight.value),
     defineNumber('balance.moment', 'moment', ({ moment }) => moment.value),
@@ -99,6 +97,6 @@ function createColumns({ language, unitSystem }: CsvSettings): Column[] {
     defineFlag('history.superseded', ({ isSuperseded }) => isSuperseded),
     defineFlag('history.sharedNumber', ({ hasSharedNumber }) => hasSharedNumber),
     defineText('history.csv.signer', ({ report }) => report.printedDetails.signerName),
-    defineText('history.csv.remarks', ({ weighing }) => weighing.remarks),
+    defineText('weighing.details.remarks', ({ weighing }) => weighing.remarks),
   ];
 }

@@ -45,7 +45,7 @@ export function CopyDialog({
       }
     >
       <SegmentedControl
-        label={t('reports.copy.language')}
+        label={t('settings.language.title')}
         options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
         value={language}
         onChange={setLanguage}

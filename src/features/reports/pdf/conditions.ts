@@ -14,8 +14,8 @@ export function renderConditions(document: ReportDocument): Html {
   const maxTakeoffWeight = model.maxTakeoffWeight && joinFigure(model.maxTakeoffWeight);
 
   const fields = [
-    renderField(t('pdf.serial'), weighing.serial),
-    renderField(t('pdf.operator'), weighing.operator),
+    renderField(t('weighing.details.serial'), weighing.serial),
+    renderField(t('weighing.details.operator'), weighing.operator),
     renderField(t('pdf.location'), weighing.location),
     renderField(t('pdf.equipmentList'), weighing.equipmentRef),
     renderField(t('balance.fuel'), describeFuelState(weighing, t)),

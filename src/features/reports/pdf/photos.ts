@@ -9,7 +9,7 @@ export function renderPhotos({ images, t }: ReportDocument): Html | null {
       ? html`<div class="photo missing label">${t('pdf.missingPhoto')}</div>`
       : html`<img class="photo" src="${dataUri}" alt="" />`,
   );
-  return renderSection(t('pdf.photos'), html`<div class="photos">${photos}</div>`);
+  return renderSection(t('photos.title'), html`<div class="photos">${photos}</div>`);
 }
 
 export const PHOTOS_STYLE = html`<style>

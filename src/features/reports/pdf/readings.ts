@@ -30,7 +30,7 @@ export function renderReadings({ model, t }: ReportDocument): Html {
     </tbody>
   </table>`;
   const caption = model.hasManualValues && html`<strong>${t('balance.manualValues')}</strong>`;
-  return renderSection(t('pdf.readings'), table, { caption, canSpanPages: true });
+  return renderSection(t('weighing.result.readings'), table, { caption, canSpanPages: true });
 }
 
 function renderPointRow(row: PointRow): Html {

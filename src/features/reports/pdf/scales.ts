@@ -17,7 +17,7 @@ export function renderScales(document: ReportDocument): Html | null {
     const value = scale ? renderScale(scale, document) : t('common.notRecorded');
     return renderField(label, value, 'third');
   });
-  return renderSection(t('pdf.scales'), html`<div class="fields">${fields}</div>`);
+  return renderSection(t('scales.title'), html`<div class="fields">${fields}</div>`);
 }
 
 function renderScale(scale: PrintedScale, { report, t, formatLocalDate }: ReportDocument): Html {

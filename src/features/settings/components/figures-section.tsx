@@ -41,7 +41,7 @@ export function FiguresSection(): ReactElement {
         >
           <StatRow>
             <Stat
-              label={t('settings.decimals.weight')}
+              label={t('balance.weight')}
               {...formatQuantity(METRIC_EXAMPLE.weight, 'weight', format)}
             />
             <Stat

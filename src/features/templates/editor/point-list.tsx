@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import type { UseFieldArrayReturn } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Button, Notice, SectionHeader, Text } from '@/components/ui';
-import { findMisplacedPosition } from '@/domain/arms';
+import { MisplacedPointNotice } from '@/components/misplaced-point-notice';
+import { Button, SectionHeader, Text } from '@/components/ui';
 import type { FigureFormat } from '@/domain/format-quantity';
 import { MAX_POINT_COUNT, type PointPosition } from '@/domain/template';
 import { changePosition, createNextPoint } from '@/domain/template-points';
@@ -34,7 +34,6 @@ export function PointList({
   const { fields, append, move, remove, update } = pointArray;
   const labels = getStandardLabels(t);
   const pointCount = fields.length;
-  const misplacedPosition = findMisplacedPosition(values.points);
 
   function setPosition(index: number, position: PointPosition): void {
     update(index, changePosition(form.getValues(`points.${index}`), position, labels));
@@ -65,9 +64,7 @@ export function PointList({
           />
         </View>
       ))}
-      {misplacedPosition && (
-        <Notice tone="warning" message={t(`templates.points.misplaced.${misplacedPosition}`)} />
-      )}
+      <MisplacedPointNotice points={values.points} />
       <Button
         variant="tinted"
         size="compact"

@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type Ref } from 'react';
 
-import { Notice, QuantityField, Row, RowBlock, RowGroup, Section } from '@/components/ui';
+import { MisplacedPointNotice } from '@/components/misplaced-point-notice';
+import { QuantityField, Row, RowBlock, RowGroup, Section } from '@/components/ui';
 import { useUpdateWeighing } from '@/db/use-weighing';
 import {
   canDeriveArms,
-  findMisplacedPosition,
   getArmsMeasurementTime,
   getArmsOrigin,
   restoreTemplateArms,
@@ -38,7 +38,6 @@ export function ArmsSection({
   const armsMeasuredAt = getArmsMeasurementTime(weighing);
   const hasTemplateArms = template.points.every(({ arm }) => arm !== null);
   const firstMissingArm = readings.find(({ arm }) => arm === null);
-  const misplacedPosition = findMisplacedPosition(readings);
 
   function setArm(readingId: string, newArm: number | null): void {
     updateWeighing((stored) => {
@@ -87,9 +86,7 @@ export function ArmsSection({
               onChange={(arm) => setArm(reading.id, arm)}
             />
           ))}
-          {misplacedPosition && (
-            <Notice tone="warning" message={t(`weighing.arms.misplaced.${misplacedPosition}`)} />
-          )}
+          <MisplacedPointNotice points={readings} />
         </RowBlock>
         {armsMeasuredAt !== null && hasTemplateArms && (
           <Row

@@ -49,7 +49,7 @@ export function PointTile({
       label={resolveText(reading.pointLabel, language)}
       actions={[
         {
-          label: t('weighing.tile.assign'),
+          label: t('scales.connection.assign'),
           onPress: () => router.dismissTo(getStepRoute(weighingId, 'scales')),
         },
         { label: t('weighing.tile.typeIt'), onPress: switchToTyping },

@@ -27,7 +27,7 @@ export function ReportSection({ weighing, previousReport }: ReportSectionProps):
   const signer = joinDetails(signerName, signerLicenceNumber);
 
   return (
-    <Section label={t('weighing.result.report')}>
+    <Section label={t('reports.title')}>
       <RowGroup>
         <Row
           icon="airplane-outline"
@@ -40,14 +40,14 @@ export function ReportSection({ weighing, previousReport }: ReportSectionProps):
         />
         <Row
           icon="person-outline"
-          title={t('weighing.result.signer')}
+          title={t('pdf.weighedBy')}
           subtitle={signer || t('weighing.result.noSigner')}
           onPress={() => router.push('/settings/report')}
         />
         {previousReport && (
           <SwitchRow
             icon="swap-horizontal"
-            title={t('weighing.result.supersedes', { number: previousReport.report.number })}
+            title={t('reports.supersedes.title', { number: previousReport.report.number })}
             subtitle={formatDate(previousReport.weighing.performedAt, 'longDate', language)}
             value={weighing.supersedesPrevious}
             onChange={(supersedesPrevious) =>

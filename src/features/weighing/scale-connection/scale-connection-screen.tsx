@@ -93,7 +93,7 @@ function ScaleConnection({ weighing: storedWeighing }: WeighingProps): ReactElem
         />
       )}
       <Section
-        label={t('scales.connection.points')}
+        label={t('templates.sections.points')}
         trailingText={
           isManualEntry
             ? undefined
