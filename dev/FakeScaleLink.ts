@@ -42,7 +42,7 @@ export class FakeScaleLink implements ScaleLink {
 
   discover(listener: (event: DiscoveryEvent) => void): Unsubscribe {
     let announcedIds: string[] = [];
-    const announce = (network: FakeNetwork): void => {
+    const announceScales = (network: FakeNetwork): void => {
       listener({ type: 'permission', state: network.isPermissionRefused ? 'denied' : 'granted' });
       const scales = listAnnouncedScales(network);
       for (const scaleId of announcedIds) {
@@ -54,8 +54,8 @@ export class FakeScaleLink implements ScaleLink {
       }
       announcedIds = scales.map(({ id }) => id);
     };
-    announce(this.network.getState());
-    return this.network.subscribe(announce);
+    announceScales(this.network.getState());
+    return this.network.subscribe(announceScales);
   }
 
   subscribe(scaleId: string, listener: (event: ScaleEvent) => void): Unsubscribe {

@@ -30,8 +30,8 @@ export function parseScaleAddress(hostText: string, portText: string): ParsedAdd
     .toLowerCase()
     .replace(/^[a-z]+:\/\/|\/$/g, '');
   if (authority === '') return { ok: false, field: 'host', error: 'missingHost' };
-  const [hostPart = '', pastedPort, ...surplusParts] = authority.split(/ ?: ?/);
-  const host = surplusParts.length === 0 ? parseHost(hostPart) : null;
+  const [hostPart = '', pastedPort, ...extraParts] = authority.split(/ ?: ?/);
+  const host = extraParts.length === 0 ? parseHost(hostPart) : null;
   if (host === null) return { ok: false, field: 'host', error: 'invalidHost' };
 
   const portTexts = [pastedPort ?? '', normalizeLine(portText)].filter((text) => text !== '');

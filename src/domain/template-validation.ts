@@ -21,7 +21,7 @@ import { UNIT_SYSTEMS } from './units';
 // Messages are translation keys. A blank number is null, and unparseable text is NaN.
 
 /** zod skips a rule across fields once a field is invalid; the form shows all errors at once. */
-const ALWAYS = { when: (): boolean => true };
+const RUN_ON_INVALID_FIELDS = { when: (): boolean => true };
 
 const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH, 'common.tooLong');
 const signedSchema = z.number().nullable();
@@ -44,7 +44,7 @@ const pointsSchema = z
       const message = 'templates.errors.labelExists';
       context.addIssue({ code: 'custom', path: [index, 'label'], message });
     });
-  }, ALWAYS);
+  }, RUN_ON_INVALID_FIELDS);
 
 const templateFormSchema = z
   .object({
@@ -72,7 +72,7 @@ const templateFormSchema = z
       const message = 'templates.errors.limitOrder';
       context.addIssue({ code: 'custom', path: ['fwdLimit'], message });
     }
-  }, ALWAYS);
+  }, RUN_ON_INVALID_FIELDS);
 
 export type TemplateFormValues = z.input<typeof templateFormSchema>;
 export type ValidTemplateForm = z.output<typeof templateFormSchema>;
@@ -91,5 +91,5 @@ export function createTemplateFormSchema(
     if (existing === undefined) return;
     const message = `templates.errors.${existing.isHidden ? 'hiddenModelExists' : 'modelExists'}`;
     context.addIssue({ code: 'custom', path: ['model'], message });
-  }, ALWAYS);
+  }, RUN_ON_INVALID_FIELDS);
 }

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fontFamilies, typography } from '@/theme';
 
 import { Text, type TextTone } from './text';
-import { estimateTextWidth, fitFontSize } from './text-metrics';
+import { estimateFigureWidth, fitFontSize } from './text-metrics';
 
 const SIZES = {
   headline: { variant: 'headlineFigure', unitFontSize: 18, isLarge: true },
@@ -32,9 +32,9 @@ export function Figure({ value, unit, size = 'medium', tone }: FigureProps): Rea
 
   const unitText = value === null ? '' : (unit ?? '');
   const valueText = (value ?? (isLarge ? '– – –' : '–')) + (unitText && '\u00A0');
-  const unitWidth = estimateTextWidth(unitText, unitFontSize);
+  const unitWidth = estimateFigureWidth(unitText, unitFontSize);
   const naturalWidth = Math.ceil(
-    (estimateTextWidth(valueText, style.fontSize) + unitWidth) * textScale,
+    (estimateFigureWidth(valueText, style.fontSize) + unitWidth) * textScale,
   );
   const valueWidth = widthLimit === null ? null : widthLimit / textScale - unitWidth;
 

@@ -3,7 +3,7 @@ const GLYPH_WIDTH = 0.65;
 const WIDE_GLYPH_WIDTH = 1;
 const SEPARATOR_WIDTH = 0.3;
 
-export function estimateTextWidth(text: string, fontSize: number): number {
+export function estimateFigureWidth(text: string, fontSize: number): number {
   const separatorCount = text.replace(/[^.,\s]/g, '').length;
   const wideGlyphCount = text.replace(/[^mwMW%]/g, '').length;
   const glyphCount = text.length - separatorCount - wideGlyphCount;
@@ -15,5 +15,5 @@ export function estimateTextWidth(text: string, fontSize: number): number {
 /** The largest size up to `fontSize` at which `text` fits `width`, which is null before layout. */
 export function fitFontSize(text: string, fontSize: number, width: number | null): number {
   if (width === null || width <= 0) return fontSize;
-  return fontSize * Math.min(width / estimateTextWidth(text, fontSize), 1);
+  return fontSize * Math.min(width / estimateFigureWidth(text, fontSize), 1);
 }

@@ -50,8 +50,8 @@ export async function createBackup(
   const path = `${OUTPUT_DIRECTORY}/${getFileName(manifest)}`;
 
   // The receiving app may still be reading an earlier part, so that stays while there is room.
-  const hasSpareRoom = (files.getAvailableBytes() ?? 0) > 2 * part.byteCount;
-  files.deletePath(partIndex > 0 && hasSpareRoom ? path : OUTPUT_DIRECTORY);
+  const hasSpaceForTwoParts = (files.getAvailableBytes() ?? 0) > 2 * part.byteCount;
+  files.deletePath(partIndex > 0 && hasSpaceForTwoParts ? path : OUTPUT_DIRECTORY);
 
   const writeArchive = async (): Promise<BackupFile> => {
     const writer = files.openWriter(path);

@@ -42,8 +42,8 @@ export async function planBackup(
   const library = readLibrary(database, settings);
   const batches = splitIntoChunks(listWeighingIds(database), RECORDS_PER_BATCH);
 
-  const common = measureEntries(files, [{}, library], listLogoPaths(settings));
-  let part = { batches: [] as string[][], ...common };
+  const repeatedEntries = measureEntries(files, [{}, library], listLogoPaths(settings));
+  let part = { batches: [] as string[][], ...repeatedEntries };
   const parts = [part];
   for (const [index, weighingIds] of batches.entries()) {
     await task.checkpoint(index / batches.length);
@@ -53,7 +53,7 @@ export async function planBackup(
       part.byteCount + byteCount > limits.maxBytes ||
       part.entryCount + entryCount > limits.maxEntryCount;
     if (isPartFull && part.batches.length > 0) {
-      part = { batches: [], ...common };
+      part = { batches: [], ...repeatedEntries };
       parts.push(part);
     }
     part.batches.push(weighingIds);

@@ -15,7 +15,8 @@ export function mergeFoundScale(rememberedScales: readonly Scale[], found: Found
   };
 }
 
-function sortByName(scales: Scale[]): Scale[] {
+/** The id breaks ties, so that a repeated announcement does not reorder the list. */
+function sortScales(scales: Scale[]): Scale[] {
   const getSortKey = ({ name, id }: Scale): string => `${createSearchKey(name)} ${id}`;
   return scales.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
 }
@@ -26,8 +27,8 @@ export function listKnownScales(
   foundScales: readonly FoundScale[] = [],
 ): Scale[] {
   return [
-    ...sortByName(foundScales.map((found) => mergeFoundScale(rememberedScales, found))),
-    ...sortByName(
+    ...sortScales(foundScales.map((found) => mergeFoundScale(rememberedScales, found))),
+    ...sortScales(
       rememberedScales.filter(({ id }) => !foundScales.some((found) => found.id === id)),
     ),
   ];

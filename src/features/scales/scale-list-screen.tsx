@@ -10,7 +10,7 @@ import { joinDetails } from '@/domain/text';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
 
-import { AddByAddressRow, ListScaleRow } from './components/add-scale-rows';
+import { AddByAddressRow, AddWithoutAddressRow } from './components/add-scale-rows';
 import { getAddressText, listKnownScales } from './known-scales';
 import { getAddScaleRoute, getScaleDetailsRoute } from './scale-routes';
 import { useCurrentTime } from './use-current-time';
@@ -72,7 +72,7 @@ export function ScaleListScreen(): ReactElement {
           </Section>
           <RowGroup>
             <AddByAddressRow />
-            <ListScaleRow />
+            <AddWithoutAddressRow />
           </RowGroup>
         </>
       )}

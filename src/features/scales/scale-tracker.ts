@@ -21,7 +21,7 @@ export class ScaleTracker {
 
   connect(): void {
     this.disconnect();
-    this.publish(CONNECTING_SCALE);
+    this.publishState(CONNECTING_SCALE);
     updateScalePresence(this.scaleId, { hasConnected: false });
     this.restartLossTimer();
     this.unsubscribe = this.link.subscribe(this.scaleId, (event) => this.handleEvent(event));
@@ -37,7 +37,7 @@ export class ScaleTracker {
 
   restartStabilityWindow(): void {
     this.window = [];
-    if (this.liveScale.status === 'live') this.publish({ ...this.liveScale, isStable: false });
+    if (this.liveScale.status === 'live') this.publishState({ ...this.liveScale, isStable: false });
   }
 
   private handleEvent(event: ScaleEvent): void {
@@ -50,7 +50,7 @@ export class ScaleTracker {
     this.lastFrameTime = Date.now();
     this.restartLossTimer();
     if (event.type === 'sample') this.handleSample(event.sample);
-    else this.publish({ status: event.type });
+    else this.publishState({ status: event.type });
   }
 
   private handleSample({ weight, unit, isStable, mode }: ScaleSample): void {
@@ -61,7 +61,7 @@ export class ScaleTracker {
     const durationMs = useSettings.getState().stabilitySeconds * 1000;
     const sample = { time: Date.now(), weight };
     this.window = appendToWindow(isContinuous ? this.window : [], sample, durationMs);
-    this.publish({
+    this.publishState({
       status: 'live',
       weight,
       unit,
@@ -76,12 +76,12 @@ export class ScaleTracker {
   }
 
   private markLost(): void {
-    this.publish({ status: 'lost' });
+    this.publishState({ status: 'lost' });
     const lastSeen = this.lastFrameTime;
     if (lastSeen !== undefined) updateScalePresence(this.scaleId, { lastSeen });
   }
 
-  private publish(liveScale: LiveScale): void {
+  private publishState(liveScale: LiveScale): void {
     this.liveScale = liveScale;
     setLiveScale(this.scaleId, liveScale);
   }

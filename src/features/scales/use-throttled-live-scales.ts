@@ -17,14 +17,15 @@ function differInWeightOnly(current: LiveScales, previous: LiveScales): boolean 
 
 function subscribeThrottled(onChange: () => void): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const notify = (): void => {
+  const notifyListener = (): void => {
     clearTimeout(timer);
     timer = undefined;
     onChange();
   };
   const unsubscribe = useLiveScales.subscribe((current, previous) => {
-    if (differInWeightOnly(current, previous)) timer ??= setTimeout(notify, REFRESH_INTERVAL_MS);
-    else notify();
+    if (differInWeightOnly(current, previous))
+      timer ??= setTimeout(notifyListener, REFRESH_INTERVAL_MS);
+    else notifyListener();
   });
   return () => {
     clearTimeout(timer);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { TabScreen } from '@/components/ui';
-import { BackupSection } from '@/features/backup/backup-section';
+import { BackupSection } from '@/features/backup/components/backup-section';
 import { useTranslation } from '@/i18n/use-translation';
 
 import { AboutFooter } from './components/about-footer';

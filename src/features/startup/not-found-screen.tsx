@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui';
 import { useTranslation } from '@/i18n/use-translation';
 
-import { MessageScreen } from './message-screen';
+import { MessageScreen } from './components/message-screen';
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { createQueryClient } from '@/db/query-client';
 import { ScaleMonitorProvider } from '@/features/scales/scale-monitor-context';
 import { useTheme } from '@/theme';
 
-import { StartupErrorScreen } from './startup-error-screen';
+import { StartupErrorScreen } from './components/startup-error-screen';
 import { useStartup } from './use-startup';
 
 export function RootLayout(): ReactElement | null {

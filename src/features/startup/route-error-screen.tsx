@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ErrorState } from '@/components/ui';
 
-import { MessageScreen } from './message-screen';
+import { MessageScreen } from './components/message-screen';
 
 /** Shown when a screen fails to render, as it does when one of its queries throws. */
 export function RouteErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {

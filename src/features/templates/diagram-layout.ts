@@ -15,7 +15,7 @@ import type { Translate } from '@/i18n/translate';
 export const DIAGRAM_FONT_SIZE = 12;
 const AXIS_PADDING = 12;
 /** Semibold digits are a little wider than the estimate, and no digit may be cut off. */
-const LABEL_SLACK = 10;
+const LABEL_PADDING = 10;
 const MAX_NAME_LENGTH = 14;
 
 /** While the user types, any figure can be null (blank) or NaN (unparseable). */
@@ -52,7 +52,7 @@ export interface DiagramLayout {
 
 function createLabel(x: number, lines: string[], tone: Label['tone']): Label {
   const textWidth = Math.max(...lines.map((line) => estimateTextWidth(line, DIAGRAM_FONT_SIZE)));
-  return { x, width: textWidth + LABEL_SLACK, lines, tone };
+  return { x, width: textWidth + LABEL_PADDING, lines, tone };
 }
 
 function formatPointNames(points: DiagramFigures['points'], t: Translate): string {

@@ -8,7 +8,7 @@ import { spacing } from '@/theme';
 
 import { TemplateList } from './components/template-list';
 import { TemplateRow } from './components/template-row';
-import { getNewTemplateHref } from './template-routes';
+import { getNewTemplateRoute } from './template-routes';
 import { useBrandActions } from './use-brand-actions';
 import { useTemplateActions } from './use-template-actions';
 import { useTemplateIndex, useTemplateSummaries } from './use-templates';
@@ -36,7 +36,7 @@ export function TemplatesScreen(): ReactElement {
             size="compact"
             icon="add"
             label={t('templates.newTemplate')}
-            onPress={() => router.push(getNewTemplateHref())}
+            onPress={() => router.push(getNewTemplateRoute())}
           />
           <Button
             size="compact"

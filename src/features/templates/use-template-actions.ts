@@ -7,7 +7,7 @@ import { useDatabaseMutation } from '@/db/use-database-mutation';
 import { useTranslation } from '@/i18n/use-translation';
 import { chooseAction, confirmAction } from '@/store/dialog';
 
-import { getNewTemplateHref } from './template-routes';
+import { getNewTemplateRoute } from './template-routes';
 
 interface NamedTemplate {
   id: string;
@@ -27,8 +27,8 @@ export function useTemplateActions(): TemplateActions {
   const { mutate: deleteTemplate } = useDatabaseMutation(['templates'], deleteUserTemplate);
   const { mutate: updateVisibility } = useDatabaseMutation(
     ['templates'],
-    (transaction, { templateId, isHidden }: { templateId: string; isHidden: boolean }) =>
-      setTemplateHidden(transaction, templateId, isHidden),
+    (_database, { templateId, isHidden }: { templateId: string; isHidden: boolean }) =>
+      setTemplateHidden(database, templateId, isHidden),
   );
 
   function setHidden(templateId: string, isHidden: boolean): void {
@@ -66,7 +66,7 @@ export function useTemplateActions(): TemplateActions {
         { value: 'delete', label: t('common.delete'), icon: 'trash-outline', isDestructive: true },
       ],
     });
-    if (action === 'duplicate') router.push(getNewTemplateHref({ sourceId: template.id }));
+    if (action === 'duplicate') router.push(getNewTemplateRoute({ sourceId: template.id }));
     if (action === 'hide') setHidden(template.id, true);
     if (action === 'delete') await requestDeletion(template);
   }

@@ -46,9 +46,9 @@ function mergeBrands(transaction: Database, brands: readonly Brand[]): Map<strin
   const idsByName = new Map(keptRows.map(({ id, name }) => [createSearchKey(name), id]));
   const aliases = new Map<string, string>();
   for (const { row, stored } of changes) {
-    const namesakeId = idsByName.get(createSearchKey(row.name));
-    if (stored === undefined && namesakeId !== undefined && !row.isPredefined) {
-      aliases.set(row.id, namesakeId);
+    const sameNameBrandId = idsByName.get(createSearchKey(row.name));
+    if (stored === undefined && sameNameBrandId !== undefined && !row.isPredefined) {
+      aliases.set(row.id, sameNameBrandId);
     } else if (!stored?.isPredefined) {
       const isTaken = (name: string): boolean => idsByName.has(createSearchKey(name));
       const name = row.isPredefined ? row.name : createUniqueName(row.name, isTaken);

@@ -17,13 +17,15 @@ const ENTITIES: Record<string, string> = {
 
 /** A template tag that escapes every interpolated string, in text and in quoted attributes. */
 export function html(literals: TemplateStringsArray, ...contents: HtmlContent[]): Html {
-  const parts = literals.map((literal, index) => literal + serialize(contents[index] ?? null));
+  const parts = literals.map(
+    (literal, index) => literal + serializeContent(contents[index] ?? null),
+  );
   return new Markup(parts.join(''));
 }
 
-function serialize(content: HtmlContent): string {
+function serializeContent(content: HtmlContent): string {
   if (content === null || content === false) return '';
   if (content instanceof Markup) return content.source;
-  if (typeof content === 'object') return content.map(serialize).join('');
+  if (typeof content === 'object') return content.map(serializeContent).join('');
   return String(content).replace(/[&<>"']/g, (character) => ENTITIES[character] ?? character);
 }

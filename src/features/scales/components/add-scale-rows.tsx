@@ -20,7 +20,7 @@ export function AddByAddressRow(): ReactElement {
 }
 
 /** `onLeave` runs first, so that a dialog that holds the row can close. */
-export function ListScaleRow({ onLeave }: { onLeave?: () => void }): ReactElement {
+export function AddWithoutAddressRow({ onLeave }: { onLeave?: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <Row

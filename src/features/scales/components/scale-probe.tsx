@@ -28,9 +28,9 @@ export function ScaleProbe({ scaleId, protocol, onPickProtocol }: ScaleProbeProp
   const { hasConnected } = useScalePresence(scaleId);
   const figure = formatLiveWeight(liveScale, format);
   const isLost = liveScale.status === 'lost';
-  const silence = protocol === null ? 'silent' : 'wrongProtocol';
-  const problem = hasConnected ? silence : 'unreachable';
-  const progress = isScaleResponding(liveScale) ? 'compare' : 'listening';
+  const silenceKey = protocol === null ? 'silent' : 'wrongProtocol';
+  const failureKey = hasConnected ? silenceKey : 'unreachable';
+  const progressKey = isScaleResponding(liveScale) ? 'compare' : 'listening';
 
   return (
     <>
@@ -43,7 +43,7 @@ export function ScaleProbe({ scaleId, protocol, onPickProtocol }: ScaleProbeProp
           <ScaleStatusBadge status={liveScale.status} />
         )}
         <Text aria-live="polite" variant="secondary" tone="secondary">
-          {t(`scales.add.probe.${isLost ? problem : progress}`)}
+          {t(`scales.add.probe.${isLost ? failureKey : progressKey}`)}
         </Text>
       </Card>
       {(protocol !== null || (isLost && hasConnected)) && (

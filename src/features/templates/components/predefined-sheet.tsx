@@ -8,7 +8,7 @@ import type { TemplateSnapshot } from '@/domain/template';
 import { useTranslation } from '@/i18n/use-translation';
 import { spacing } from '@/theme';
 
-import { getNewTemplateHref } from '../template-routes';
+import { getNewTemplateRoute } from '../template-routes';
 import { describeTemplate } from '../template-text';
 import { useTemplateActions } from '../use-template-actions';
 import { SheetSections } from './sheet-sections';
@@ -49,7 +49,7 @@ export function PredefinedSheet({ template }: { template: TemplateSnapshot }): R
           <Button
             icon="copy-outline"
             label={t('templates.actions.duplicate')}
-            onPress={() => router.replace(getNewTemplateHref({ sourceId: template.id }))}
+            onPress={() => router.replace(getNewTemplateRoute({ sourceId: template.id }))}
           />
         </ButtonRow>
       }

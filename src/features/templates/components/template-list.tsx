@@ -9,7 +9,7 @@ import { useTranslation } from '@/i18n/use-translation';
 import { spacing } from '@/theme';
 
 import { buildListItems, type ListItem } from '../list-items';
-import { getNewTemplateHref } from '../template-routes';
+import { getNewTemplateRoute } from '../template-routes';
 import { useListScroll } from '../use-list-scroll';
 
 interface TemplateListProps {
@@ -45,7 +45,7 @@ export function TemplateList({
               icon="add"
               title={t('templates.list.firstTemplate')}
               titleTone="accent"
-              onPress={() => router.push(getNewTemplateHref({ brandId: item.brandId }))}
+              onPress={() => router.push(getNewTemplateRoute({ brandId: item.brandId }))}
             />
           </RowGroup>
         );
@@ -100,7 +100,7 @@ export function TemplateList({
           action={{
             label: t('templates.newTemplate'),
             icon: 'add',
-            onPress: () => router.push(getNewTemplateHref()),
+            onPress: () => router.push(getNewTemplateRoute()),
           }}
         />
       }

@@ -61,7 +61,7 @@ export function TemplateEditor({
   const { scrollRef, registerAnchor, scrollToFirstError } = useErrorScroll();
   const [diagramHeight, setDiagramHeight] = useState(0);
   const isDiagramPinned = height / fontScale >= MIN_HEIGHT_TO_PIN_DIAGRAM;
-  const { mutateAsync: save } = useDatabaseMutation(
+  const { mutateAsync: storeTemplate } = useDatabaseMutation(
     ['templates'],
     (database, validValues: ValidTemplateForm) =>
       saveTemplate(
@@ -81,7 +81,7 @@ export function TemplateEditor({
   const sources = original?.points.every(({ arm }) => arm !== null) ? original.sources : [];
 
   async function saveAndClose(validValues: ValidTemplateForm): Promise<void> {
-    await save(validValues);
+    await storeTemplate(validValues);
     playHaptic('success');
     showToast(t('templates.actions.saved'));
     allowLeave();

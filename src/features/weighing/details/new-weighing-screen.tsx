@@ -36,17 +36,17 @@ export function NewWeighingScreen(): ReactElement {
   const unitSystem = useSettings((settings) => settings.unitSystem);
   const [registration, setRegistration] = useState('');
   const [isTemplateMissing, setIsTemplateMissing] = useState(false);
-  const { mutateAsync } = useDatabaseMutation(
+  const { mutateAsync: storeWeighing } = useDatabaseMutation(
     ['weighings'],
-    (database, create: WeighingFactory) => {
-      const weighing = create({ createId, now: Date.now(), unitSystem }, database);
+    (database, buildWeighing: WeighingFactory) => {
+      const weighing = buildWeighing({ createId, now: Date.now(), unitSystem }, database);
       insertWeighing(database, weighing);
       return weighing;
     },
   );
 
-  async function startWeighing(create: WeighingFactory): Promise<void> {
-    router.replace(getResumeRoute(await mutateAsync(create)));
+  async function startWeighing(buildWeighing: WeighingFactory): Promise<void> {
+    router.replace(getResumeRoute(await storeWeighing(buildWeighing)));
   }
 
   function startFromTemplate(template: TemplateSnapshot): void {

@@ -12,7 +12,7 @@ import { buildReportModel } from '@/domain/report-model';
 import { calculateResultChange } from '@/domain/supersession';
 import type { Weighing } from '@/domain/weighing';
 import { reopenWeighing } from '@/domain/weighing-transitions';
-import { PhotoSection } from '@/features/photos/photo-section';
+import { PhotoSection } from '@/features/photos/components/photo-section';
 import { useTranslation } from '@/i18n/use-translation';
 
 import { FluidNotices } from '../corrections/fluid-notices';

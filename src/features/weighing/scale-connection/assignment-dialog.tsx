@@ -8,7 +8,7 @@ import { getScaleAddress, type Scale } from '@/domain/scale';
 import { joinDetails } from '@/domain/text';
 import { READING_SOURCES, type Reading, type Weighing } from '@/domain/weighing';
 import { assignScale, nameTypedScale } from '@/domain/weighing-transitions';
-import { ListScaleRow } from '@/features/scales/components/add-scale-rows';
+import { AddWithoutAddressRow } from '@/features/scales/components/add-scale-rows';
 import { ScaleStatus } from '@/features/scales/components/scale-status';
 import { useTranslation } from '@/i18n/use-translation';
 import { spacing } from '@/theme';
@@ -106,7 +106,7 @@ export function AssignmentDialog(props: AssignmentDialogProps): ReactElement {
             {...getChoiceProps(scale.id, 'scale-outline')}
           />
         ))}
-        {isTyped && <ListScaleRow onLeave={onClose} />}
+        {isTyped && <AddWithoutAddressRow onLeave={onClose} />}
       </View>
     </Dialog>
   );

@@ -32,6 +32,10 @@ import { OtherScalesSection } from './other-scales-section';
 import { PointRow } from './point-row';
 import { useChangeAssignment } from './use-change-assignment';
 
+export function ScaleConnectionScreen(): ReactElement {
+  return <WeighingLoader content={ScaleConnection} />;
+}
+
 function ScaleConnection({ weighing: storedWeighing }: WeighingProps): ReactElement {
   const { t, language } = useTranslation();
   const { foundScales, announcedIds, isPermissionDenied } = useScaleDiscovery();
@@ -52,10 +56,10 @@ function ScaleConnection({ weighing: storedWeighing }: WeighingProps): ReactElem
 
   const wifiScaleIds = isManualEntry ? [] : scales.filter(getScaleAddress).map(({ id }) => id);
   // Scales connect one at a time, so those that are probably switched off go last.
-  const likelyIds = [...readings.map(({ scaleId }) => scaleId), ...announcedIds];
+  const expectedIds = [...readings.map(({ scaleId }) => scaleId), ...announcedIds];
   useScaleConnections([
-    ...wifiScaleIds.filter((id) => likelyIds.includes(id)),
-    ...wifiScaleIds.filter((id) => !likelyIds.includes(id)),
+    ...wifiScaleIds.filter((id) => expectedIds.includes(id)),
+    ...wifiScaleIds.filter((id) => !expectedIds.includes(id)),
   ]);
 
   useKeepAwakeWhileFocused();
@@ -146,8 +150,4 @@ function ScaleConnection({ weighing: storedWeighing }: WeighingProps): ReactElem
       )}
     </StepScreen>
   );
-}
-
-export function ScaleConnectionScreen(): ReactElement {
-  return <WeighingLoader content={ScaleConnection} />;
 }

@@ -5,8 +5,8 @@ import { Row, RowGroup, Section } from '@/components/ui';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
 
-import { describeBackupStatus } from './describe-backup-status';
-import { useBackupStatus } from './use-backup';
+import { describeBackupStatus } from '../describe-backup-status';
+import { useBackupStatus } from '../use-backup';
 
 /** The backup's row on the Settings screen. */
 export function BackupSection(): ReactElement {
