@@ -16,7 +16,7 @@ interface FakeStatement {
   executeForRawResultSync(parameters?: BindParams): ExecuteResult<SqlValue[]>;
 }
 
-const READ_ONLY_SQL = /^\s*(select|explain)\b/i;
+const READ_ONLY_SQL = /^\s*(select|explain|pragma foreign_keys)\b/i;
 
 /** expo-sqlite's synchronous API over sql.js. Foreign keys start off, as they do on a phone. */
 export class FakeSqliteClient {
