@@ -30,7 +30,7 @@ export function EmptyState({
     <View style={styles.state}>
       <IconSquare name={icon} size={64} tone={tone} />
       <View style={styles.texts}>
-        <Text variant="subheading" align="center">
+        <Text role="heading" variant="subheading" align="center">
           {title}
         </Text>
         {message !== undefined && (

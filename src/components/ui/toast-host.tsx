@@ -30,9 +30,12 @@ function ToastMessage({ message, tone }: ToastMessageProps): ReactElement {
 
 const TOAST_CONFIG: ToastConfig = {
   // The library keeps a hidden toast mounted, where a screen reader would still find it.
-  message: ({ props, isVisible }: ToastConfigParams<ToastMessageProps>) => (
+  message: ({
+    props: { message, tone },
+    isVisible,
+  }: ToastConfigParams<Partial<ToastMessageProps>>) => (
     <View aria-hidden={!isVisible} style={styles.frame}>
-      <ToastMessage {...props} />
+      {message !== undefined && tone && <ToastMessage message={message} tone={tone} />}
     </View>
   ),
 };
@@ -46,6 +49,8 @@ export function ToastHost(): ReactElement {
   const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
   return (
     <Toast
+      // Without a default type, the library mounts its own blank, focusable toast.
+      type="message"
       config={TOAST_CONFIG}
       topOffset={insets.top + HEADER_CLEARANCE}
       animationConfig={{ type: 'timing', duration }}
