@@ -6,8 +6,7 @@ import { findReport } from '@/db/repositories/reports';
 import { listScales } from '@/db/repositories/scales';
 
 import { createTestServices } from '../../../dev/testing/create-test-services';
-import { fillField } from '../../../dev/testing/interactions';
-import { pressControl } from '../../../dev/testing/open-weighing';
+import { fillField, pressControl } from '../../../dev/testing/interactions';
 import { advanceTime, renderApp } from '../../../dev/testing/render-app';
 import { LoopbackNetwork } from '../../../dev/testing/scales/loopback-network';
 

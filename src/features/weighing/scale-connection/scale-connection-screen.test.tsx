@@ -10,7 +10,7 @@ import { createCessnaScales, createFakeScale } from '../../../../dev/fake-scales
 import type { FakeScaleLink } from '../../../../dev/FakeScaleLink';
 import { setAppState } from '../../../../dev/testing/app-state';
 import { insertTestTemplate } from '../../../../dev/testing/insert-test-report';
-import { pressControl } from '../../../../dev/testing/open-weighing';
+import { pressControl } from '../../../../dev/testing/interactions';
 import { advanceTime, renderApp } from '../../../../dev/testing/render-app';
 import { buildRememberedScale, NO_ADDRESS } from '../../../../dev/testing/scales/scale-builders';
 import { buildDraft } from '../../../../dev/testing/weighing-builders';
