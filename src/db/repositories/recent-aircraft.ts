@@ -1,4 +1,4 @@
-import { and, desc, eq, max, sql } from 'drizzle-orm';
+import { and, desc, eq, max, or, sql } from 'drizzle-orm';
 
 import { createRegistrationKey } from '@/domain/text';
 import type { Weighing } from '@/domain/weighing';
@@ -37,4 +37,23 @@ function findLastWeighing(database: Database, registrationKey: string): Weighing
     .limit(1)
     .get();
   return row ? findWeighing(database, row.id) : null;
+}
+
+/** The registration that a draft's reused arms were measured on, if it is not the draft's own. */
+export function findArmsSourceRegistration(database: Database, draft: Weighing): string | null {
+  const { armsMeasuredAt, createdAt, templateId, registration } = draft;
+  if (armsMeasuredAt === null || armsMeasuredAt >= createdAt) return null;
+
+  // The arms of a backdated weighing are reused with its `performedAt`.
+  const hasSameArms = or(
+    eq(weighings.armsMeasuredAt, armsMeasuredAt),
+    eq(weighings.performedAt, armsMeasuredAt),
+  );
+  const sources = database
+    .select({ registration: weighings.registration, key: weighings.registrationKey })
+    .from(weighings)
+    .where(and(isSaved, eq(weighings.templateId, templateId), hasSameArms))
+    .all();
+  const isOwn = sources.some(({ key }) => key === createRegistrationKey(registration));
+  return isOwn ? null : (sources[0]?.registration ?? null);
 }

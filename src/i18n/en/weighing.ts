@@ -57,6 +57,11 @@ export const weighing = {
     },
     wheelbaseNotPositive: 'The wheelbase must be more than 0.',
     apply: 'Use these arms',
+    reused: {
+      title: 'These arms were measured on %{registration}',
+      clear: 'Another aircraft: clear the arms',
+      keep: 'Same aircraft: keep the arms',
+    },
   },
   live: {
     capture: 'Capture',

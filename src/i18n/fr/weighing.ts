@@ -60,6 +60,11 @@ export const weighing: Messages['weighing'] = {
     },
     wheelbaseNotPositive: 'L’empattement doit être supérieur à 0.',
     apply: 'Utiliser ces bras',
+    reused: {
+      title: 'Ces bras de levier ont été mesurés sur %{registration}',
+      clear: 'Autre aéronef : effacer les bras',
+      keep: 'Même aéronef : garder les bras',
+    },
   },
   live: {
     capture: 'Relever',

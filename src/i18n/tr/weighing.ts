@@ -59,6 +59,11 @@ export const weighing: Messages['weighing'] = {
     },
     wheelbaseNotPositive: 'Dingil mesafesi 0’dan büyük olmalıdır.',
     apply: 'Bu kolları kullan',
+    reused: {
+      title: 'Bu kollar %{registration} üzerinde ölçüldü',
+      clear: 'Başka hava aracı: kolları sil',
+      keep: 'Aynı hava aracı: kolları koru',
+    },
   },
   live: {
     capture: 'Değerleri al',

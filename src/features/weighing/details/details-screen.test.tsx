@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { listUnfinishedWeighings } from '@/db/repositories/weighings';
+import { findWeighing, listUnfinishedWeighings } from '@/db/repositories/weighings';
 
 import { insertTestReport } from '../../../../dev/testing/insert-test-report';
 import { fillField, pressControl } from '../../../../dev/testing/interactions';
@@ -182,5 +182,40 @@ describe('arms', () => {
     await fillField('Nose wheel arm', '90');
     await pressControl('Use the template’s arms');
     expect(screen.getByLabelText('Nose wheel arm')).toHaveDisplayValue('100');
+  });
+});
+
+describe('reused arms', () => {
+  async function continueAs(registration) {
+    const app = await renderApp({
+      prepare: ({ database }) => {
+        const { readings } = buildCapturedWeighing(buildTemplate({}, [110, 990, 990]));
+        insertTestReport(database, { readings, armsMeasuredAt: 1e12 });
+      },
+    });
+    await pressControl('New weighing');
+    await pressControl(/^F-GXYZ/);
+    await fillField('Registration', registration);
+    await pressControl('Continue');
+    const [weighing] = listUnfinishedWeighings(app.database);
+    return { getStored: () => findWeighing(app.database, weighing.id) };
+  }
+
+  it('need no question for the aircraft that they were measured on', async () => {
+    expect((await continueAs('f gxyz')).getStored().step).toBe('scales');
+  });
+
+  it('are not passed on to another aircraft', async () => {
+    const app = await continueAs('F-GXYA');
+    await pressControl('Another aircraft: clear the arms');
+    expect(getArms(app)).toEqual([100, 1000, 1000]);
+    expect(app.getStored()).toMatchObject({ armsMeasuredAt: null, step: 'details' });
+  });
+
+  it('stay with an aircraft that has a new registration', async () => {
+    const app = await continueAs('F-GXYA');
+    await pressControl('Same aircraft: keep the arms');
+    expect(getArms(app)).toEqual([110, 990, 990]);
+    expect(app.getStored().step).toBe('scales');
   });
 });

@@ -14,6 +14,7 @@ import { getResumeRoute } from '../weighing-routes';
 import { AircraftSection } from './aircraft-section';
 import { ArmsSection } from './arms-section';
 import { ConditionsSection } from './conditions-section';
+import { useConfirmReusedArms } from './use-confirm-reused-arms';
 import { useDetailsForm } from './use-details-form';
 import { useDiscardBlankWeighing } from './use-discard-blank-weighing';
 
@@ -27,9 +28,11 @@ function DetailsForm({ weighing }: WeighingProps): ReactElement {
   const { control, handleSubmit } = useDetailsForm(weighing);
   const { isSubmitted } = useFormState({ control });
   const missingArmRef = useRef<{ focus: () => void }>(null);
+  const confirmReusedArms = useConfirmReusedArms(weighing);
   useDiscardBlankWeighing(weighing.id);
 
   async function continueWeighing(details: Details): Promise<void> {
+    if (!(await confirmReusedArms(details.registration))) return;
     const updated = await updateWeighing((stored) => {
       const detailed = setDetails(stored, details);
       return hasCompleteDetails(detailed) ? setStep(detailed, 'scales') : detailed;
