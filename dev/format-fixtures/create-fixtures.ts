@@ -6,7 +6,8 @@ import { join } from 'node:path';
 
 import { FORMAT_VERSION, MANIFEST_ENTRY } from '@/features/backup/backup-format';
 
-import { createInstallation, exportBackup } from '../testing/installation';
+import { createInstallation } from '../testing/installation';
+import { exportBackup } from '../testing/transfer-backup';
 import { populateInstallation } from './populate-installation';
 
 const OUTPUT_DIRECTORY = join(__dirname, `format-${FORMAT_VERSION}`);

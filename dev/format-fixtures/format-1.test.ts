@@ -10,7 +10,9 @@ import { listWeighingIds, readWeighingBatch } from '@/db/repositories/weighing-b
 import { findWeighing } from '@/db/repositories/weighings';
 import { buildReportHtml } from '@/features/reports/pdf/build-report-html';
 
-import { createInstallation, encodeText, importBackup } from '../testing/installation';
+import { encodeText } from '../testing/encode-text';
+import { createInstallation } from '../testing/installation';
+import { importBackup } from '../testing/transfer-backup';
 
 const BACKUP_NAMES = ['backup.zip', 'desktop-descriptors.zip', 'desktop-zip64.zip'];
 

@@ -3,21 +3,18 @@ import { setMetadata } from '@/db/repositories/metadata';
 import { raiseReportCounter } from '@/db/repositories/reports';
 import { saveScale } from '@/db/repositories/scales';
 import { findTemplate, listTemplates, saveTemplate } from '@/db/repositories/templates';
-import type { TemplateSnapshot } from '@/domain/template';
 import type { Weighing } from '@/domain/weighing';
 
-import { addPhotoRow, encodeText, storeReport, type Installation } from '../testing/installation';
+import { encodeText } from '../testing/encode-text';
+import type { Installation } from '../testing/installation';
+import { buildSavedReport, buildSettings } from '../testing/report-builders';
+import { buildScale, nameScales } from '../testing/scale-builders';
+import { storeReport, storeWeighing } from '../testing/store-records';
 import {
-  buildSavedReport,
-  buildScale,
-  buildSettings,
-  nameScales,
-  storeWeighing,
-} from '../testing/report-builders';
-import {
+  addPhotoRow,
   buildCapturedWeighing,
-  buildCorrection,
   buildDraft,
+  buildFaaExampleWeighing,
   buildTemplate,
 } from '../testing/weighing-builders';
 
@@ -42,47 +39,21 @@ const SETTINGS = buildSettings({
   signerLicenceNumber: 'FR.66.0000',
 });
 
-function buildImperialTemplate(): TemplateSnapshot {
+function buildCorrectedWeighing(): Weighing {
   const figures = { lemac: 40, macLength: 50, fwdLimit: 48, aftLimit: 52, maxTakeoffWeight: 2300 };
-  return buildTemplate(
-    { id: 'imperial', model: 'Şahin 2', unitSystem: 'imperial', ...figures },
-    [-30, 70, 70],
-  );
-}
-
-/** 1,502.5 lb at 55.19 in as weighed, and 1,331.5 lb at 50.09 in empty. */
-function buildCorrectedWeighing(template: TemplateSnapshot): Weighing {
-  const weighing = buildCapturedWeighing(template, [225, 650, 640], {
+  const weighing: Weighing = {
+    ...buildFaaExampleWeighing({ id: 'imperial', model: 'Şahin 2', ...figures }),
     performedAt: Date.UTC(2027, 0, 8, 9, 12),
     serial: '0042',
     operator: 'A & B "Air"',
     location: 'LFMT',
     equipmentRef: 'EL-7',
     remarks: 'Première ligne\nİkinci satır',
-    fuelState: 'full',
     oilState: 'full',
     armsMeasuredAt: Date.UTC(2027, 0, 7, 12),
     manuallyEdited: true,
-    corrections: [
-      buildCorrection({
-        kind: 'usableFuel',
-        fuelType: 'avgas',
-        arm: 95,
-        amount: { type: 'volume', volume: 30, density: 5.9 },
-      }),
-      buildCorrection({
-        action: 'add',
-        label: 'Radio',
-        arm: 98,
-        amount: { type: 'weight', weight: 6 },
-      }),
-    ],
-  });
-  const readings = weighing.readings.map((reading, index) => ({
-    ...reading,
-    tare: index === 0 ? 2.5 : 5,
-  }));
-  return addPhotoRow(nameScales({ ...weighing, readings }, SCALES), 'report-photo');
+  };
+  return addPhotoRow(nameScales(weighing, SCALES), 'report-photo');
 }
 
 /** Fills every table, with each kind of record. A file holds its own path as its content. */
@@ -92,8 +63,8 @@ export function populateInstallation(installation: Installation): void {
   for (const scale of SCALES) saveScale(database, scale);
   saveBrand(database, { id: 'empty-brand', name: 'Zlín', isPredefined: false, updatedAt: 1 });
 
-  const template = buildImperialTemplate();
-  const firstWeighing = buildCapturedWeighing(template, [300, 350, 350], {
+  const correctedWeighing = buildCorrectedWeighing();
+  const firstWeighing = buildCapturedWeighing(correctedWeighing.templateSnapshot, [300, 350, 350], {
     performedAt: Date.UTC(2026, 5, 1, 10),
   });
   const previousReport = storeReport(
@@ -102,7 +73,7 @@ export function populateInstallation(installation: Installation): void {
   );
   const settings = { ...SETTINGS, logoUri: 'logos/printed.png' };
   const inputs = { id: 'second', number: '2027-001', settings, scales: SCALES, previousReport };
-  storeReport(installation, buildSavedReport(buildCorrectedWeighing(template), inputs));
+  storeReport(installation, buildSavedReport(correctedWeighing, inputs));
   raiseReportCounter(database, 2026, 15);
   raiseReportCounter(database, 2027, 1);
 

@@ -6,7 +6,8 @@ import { MAX_CORRECTION_COUNT } from '@/domain/weighing';
 import { buildReportHtml } from '@/features/reports/pdf/build-report-html';
 import type { CopyOptions, ReportImages } from '@/features/reports/pdf/report-document';
 
-import { buildSavedReport, buildScale } from '../testing/report-builders';
+import { buildSavedReport } from '../testing/report-builders';
+import { buildScale } from '../testing/scale-builders';
 import {
   buildCapturedWeighing,
   buildCorrection,

@@ -4,12 +4,8 @@ import type { Settings } from '@/domain/settings';
 import type { TemplateSnapshot, WeighingPoint } from '@/domain/template';
 import type { Weighing } from '@/domain/weighing';
 
-import {
-  buildSavedReport,
-  buildScale,
-  buildSettings,
-  nameScales,
-} from '../testing/report-builders';
+import { buildSavedReport, buildSettings } from '../testing/report-builders';
+import { buildScale, nameScales } from '../testing/scale-builders';
 import {
   buildCapturedWeighing,
   buildCorrection,

@@ -4,7 +4,7 @@ import type { Settings } from '@/domain/settings';
 import type { Weighing } from '@/domain/weighing';
 
 import { renderApp } from './render-app';
-import { storeWeighing } from './report-builders';
+import { storeWeighing } from './store-records';
 
 interface OpenWeighingOptions {
   /** The route's last segment. Defaults to the weighing's step. */

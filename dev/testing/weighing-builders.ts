@@ -83,3 +83,37 @@ export function buildCorrection(overrides: Partial<Correction> = {}): Correction
     ...overrides,
   };
 }
+
+export function addPhotoRow(weighing: Weighing, id = `photo-${weighing.id}`): Weighing {
+  const photo = { id, fileUri: `photos/${id}.jpg`, takenAt: weighing.performedAt };
+  return { ...weighing, photos: [...weighing.photos, photo] };
+}
+
+/** FAA-H-8083-30's example: 1,502.5 lb at 55.19 in as weighed, and 1,331.5 lb at 50.09 in empty. */
+export function buildFaaExampleWeighing(
+  templateOverrides: Partial<TemplateSnapshot> = {},
+): Weighing {
+  const template = buildTemplate({ unitSystem: 'imperial', ...templateOverrides }, [-30, 70, 70]);
+  const weighing = buildCapturedWeighing(template, [225, 650, 640], {
+    fuelState: 'full',
+    corrections: [
+      buildCorrection({
+        kind: 'usableFuel',
+        fuelType: 'avgas',
+        arm: 95,
+        amount: { type: 'volume', volume: 30, density: 5.9 },
+      }),
+      buildCorrection({
+        action: 'add',
+        label: 'Radio',
+        arm: 98,
+        amount: { type: 'weight', weight: 6 },
+      }),
+    ],
+  });
+  const readings = weighing.readings.map((reading, index) => ({
+    ...reading,
+    tare: index === 0 ? 2.5 : 5,
+  }));
+  return { ...weighing, readings };
+}

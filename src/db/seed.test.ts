@@ -1,5 +1,5 @@
 import { createTestDatabase } from '../../dev/testing/create-test-database';
-import { insertTestTemplate } from '../../dev/testing/insert-test-report';
+import { storeTemplate } from '../../dev/testing/store-records';
 import { buildTemplate } from '../../dev/testing/weighing-builders';
 
 import catalogue from './predefined-templates.json';
@@ -59,7 +59,7 @@ test('an older catalogue does not undo a correction', () => {
 
 test("a new predefined brand and model leave the user's own of the same names intact", () => {
   const userTemplate = buildTemplate({ brandName: 'Jodel', model: 'D112' });
-  insertTestTemplate(database, userTemplate);
+  storeTemplate(database, userTemplate);
   const points = firstTemplate.points.map((point) => ({ ...point, id: `new-${point.id}` }));
   seedCatalogue(database, {
     version: catalogue.version + 1,

@@ -1,6 +1,6 @@
 import {
   buildCapturedWeighing,
-  buildCorrection,
+  buildFaaExampleWeighing,
   buildTemplate,
 } from '../../dev/testing/weighing-builders';
 import { buildReportModel } from './report-model';
@@ -42,21 +42,7 @@ it('shows a margin that the rounded CG hides', () => {
 });
 
 it('takes the FAA-H-8083-30 example from as weighed to empty', () => {
-  const faaTemplate = buildTemplate({ unitSystem: 'imperial' }, [-30, 70, 70]);
-  const weighing = buildCapturedWeighing(faaTemplate, [225, 650, 640], {
-    fuelState: 'full',
-    corrections: [
-      buildCorrection({
-        kind: 'usableFuel',
-        amount: { type: 'volume', volume: 30, density: 5.9 },
-        arm: 95,
-      }),
-      buildCorrection({ action: 'add', amount: { type: 'weight', weight: 6 }, arm: 98 }),
-    ],
-  });
-  [2.5, 5, 5].forEach((tare, index) => Object.assign(weighing.readings[index], { tare }));
-
-  expect(buildModel(weighing)).toMatchObject({
+  expect(buildModel(buildFaaExampleWeighing())).toMatchObject({
     kind: 'emptyWeight',
     pointRows: [
       { gross: '225.0', tare: '2.5', weight: '222.5', arm: '−30.00', moment: '−6,675' },

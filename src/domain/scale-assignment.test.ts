@@ -1,4 +1,4 @@
-import { buildRememberedScale, NO_ADDRESS } from '../../dev/testing/scales/scale-builders';
+import { buildRememberedScale, NO_ADDRESS } from '../../dev/testing/scale-builders';
 import { buildDraft, buildTemplate } from '../../dev/testing/weighing-builders';
 import {
   disableManualEntry,

@@ -14,14 +14,14 @@ const templates = [
   { brandId: 'tusas', model: 'Hürkuş Işık', isHidden: false },
 ];
 
-function search(query, visibility = 'visible') {
+function listMatches(query, visibility = 'visible') {
   return searchTemplates(buildTemplateIndex(brands, templates, 'fr'), query, visibility).map(
     (group) => `${group.brand.name}: ${group.templates.map(({ name }) => name).join(', ')}`,
   );
 }
 
 test("brands and models are in natural order, with a user's empty brand", () => {
-  expect(search('')).toEqual([
+  expect(listMatches('')).toEqual([
     'évektor: ',
     'Piper: PA-28',
     'TUSAŞ: Hürkuş Işık',
@@ -36,14 +36,14 @@ test.each([
   ['pa 28', 'Piper: PA-28'],
   [' 7  van’s ', "Van's Aircraft: RV-7"],
 ])('%j finds %s', (query, expectedGroup) => {
-  expect(search(query)).toEqual([expectedGroup]);
+  expect(listMatches(query)).toEqual([expectedGroup]);
 });
 
 test.each(['%', '_', '*', 'piper rv'])('%j finds nothing', (query) => {
-  expect(search(query)).toEqual([]);
+  expect(listMatches(query)).toEqual([]);
 });
 
 test("hidden templates are searched apart, in the user's language", () => {
-  expect(search('flotteurs')).toEqual([]);
-  expect(search('flotteurs', 'hidden')).toEqual(['Piper: Cub (flotteurs)']);
+  expect(listMatches('flotteurs')).toEqual([]);
+  expect(listMatches('flotteurs', 'hidden')).toEqual(['Piper: Cub (flotteurs)']);
 });

@@ -77,33 +77,45 @@ describe('calculateResult', () => {
     },
   );
 
-  const removeFuel = buildCorrection({ kind: 'usableFuel', action: 'remove' });
-  const addFuel = buildCorrection({ kind: 'usableFuel', action: 'add' });
-  const addUnusable = buildCorrection({ kind: 'unusableFuel', action: 'add' });
-  const addOil = buildCorrection({ kind: 'oil', action: 'add' });
-  const removeItem = buildCorrection();
+  const fuelRemoval = buildCorrection({ kind: 'usableFuel', action: 'remove' });
+  const fuelAddition = buildCorrection({ kind: 'usableFuel', action: 'add' });
+  const unusableAddition = buildCorrection({ kind: 'unusableFuel', action: 'add' });
+  const oilAddition = buildCorrection({ kind: 'oil', action: 'add' });
+  const itemRemoval = buildCorrection();
 
   it.each([
     ['no fuel state', 'asWeighed', null, null, []],
-    ['no fuel state and an item', 'correctedWeight', null, null, [removeItem]],
+    ['no fuel state and an item', 'correctedWeight', null, null, [itemRemoval]],
     ['unusable fuel only', 'emptyWeight', 'unusableOnly', null, []],
-    ['unusable fuel only and an item', 'emptyWeight', 'unusableOnly', 'full', [removeItem]],
-    ['a left-over fuel removal', 'correctedWeight', 'unusableOnly', 'full', [removeFuel]],
+    ['unusable fuel only and an item', 'emptyWeight', 'unusableOnly', 'full', [itemRemoval]],
+    ['a left-over fuel removal', 'correctedWeight', 'unusableOnly', 'full', [fuelRemoval]],
     ['full tanks and no correction', 'asWeighed', 'full', 'full', []],
-    ['full tanks and their removal', 'emptyWeight', 'full', 'full', [removeFuel]],
-    ['partial fuel removed tank by tank', 'emptyWeight', 'partial', null, [removeFuel, removeFuel]],
-    ['full tanks and fuel added', 'correctedWeight', 'full', 'full', [addFuel]],
+    ['full tanks and their removal', 'emptyWeight', 'full', 'full', [fuelRemoval]],
+    [
+      'partial fuel removed tank by tank',
+      'emptyWeight',
+      'partial',
+      null,
+      [fuelRemoval, fuelRemoval],
+    ],
+    ['full tanks and fuel added', 'correctedWeight', 'full', 'full', [fuelAddition]],
     [
       'unusable fuel added to full tanks',
       'correctedWeight',
       'full',
       'full',
-      [removeFuel, addUnusable],
+      [fuelRemoval, unusableAddition],
     ],
-    ['drained tanks made good', 'emptyWeight', 'drained', 'full', [addUnusable]],
-    ['drained oil not made good', 'correctedWeight', 'drained', 'drained', [addUnusable]],
-    ['drained tanks and oil made good', 'emptyWeight', 'drained', 'drained', [addUnusable, addOil]],
-    ['oil added to a full sump', 'correctedWeight', 'unusableOnly', 'full', [addOil]],
+    ['drained tanks made good', 'emptyWeight', 'drained', 'full', [unusableAddition]],
+    ['drained oil not made good', 'correctedWeight', 'drained', 'drained', [unusableAddition]],
+    [
+      'drained tanks and oil made good',
+      'emptyWeight',
+      'drained',
+      'drained',
+      [unusableAddition, oilAddition],
+    ],
+    ['oil added to a full sump', 'correctedWeight', 'unusableOnly', 'full', [oilAddition]],
   ])('classifies %s as %s', (_name, kind, fuelState, oilState, corrections) => {
     const weighing = buildCapturedWeighing(undefined, undefined, {
       fuelState,

@@ -1,5 +1,5 @@
 import { createCessnaScales, createFakeScale } from '../../fake-scales';
-import { buildRememberedScale } from '../../testing/scales/scale-builders';
+import { buildRememberedScale } from '../../testing/scale-builders';
 import type { Scenes } from '../scene';
 import { CESSNA, CESSNA_LOADS, createLiveScenario, WEIGHING_URL } from '../scene-data';
 

@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { chooseAction, confirmAction, pickOption, promptText } from '@/store/dialog';
 
+import { pressControl } from '../../../dev/testing/interactions';
 import { advanceTime } from '../../../dev/testing/render-app';
 import { DialogHost } from './dialog-host';
 
@@ -21,11 +22,6 @@ function openDialog(open: () => Promise<unknown>) {
   return onAnswer;
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
-}
-
 beforeEach(() => {
   jest.useFakeTimers();
   render(
@@ -40,7 +36,7 @@ it.each([
   ['Cancel', false],
 ])('answers a confirmation closed by %s with %s', async (label, expectedAnswer) => {
   const onAnswer = openDialog(() => confirmAction(CONFIRMATION));
-  await pressButton(label);
+  await pressControl(label);
   expect(onAnswer).toHaveBeenCalledWith(expectedAnswer);
   expect(screen.queryByText(CONFIRMATION.title)).toBeNull();
 });
@@ -55,14 +51,14 @@ it('cancels on the Android back button', async () => {
 it('cancels an open dialog when another is requested', async () => {
   const onFirstAnswer = openDialog(() => confirmAction(CONFIRMATION));
   const onSecondAnswer = openDialog(() => confirmAction(CONFIRMATION));
-  await pressButton('Delete');
+  await pressControl('Delete');
   expect(onFirstAnswer).toHaveBeenCalledWith(false);
   expect(onSecondAnswer).toHaveBeenCalledWith(true);
 });
 
 it('answers an action list with the value of the pressed action', async () => {
   const onAnswer = openDialog(() => chooseAction({ title: 'Template', actions: TEMPLATES }));
-  await pressButton('152');
+  await pressControl('152');
   expect(onAnswer).toHaveBeenCalledWith('c152');
 });
 
@@ -72,11 +68,11 @@ it('keeps a prompt open until its text is valid', async () => {
     promptText({ title: 'Add brand', label: 'Name', confirmLabel: 'Add', validate }),
   );
   fireEvent.changeText(screen.getByLabelText('Name'), 'Cessna');
-  await pressButton('Add');
+  await pressControl('Add');
   expect(screen.getByText('This brand exists.')).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText('Name'), 'Jodel');
-  await pressButton('Add');
+  await pressControl('Add');
   expect(onAnswer).toHaveBeenCalledWith('Jodel');
 });
 
@@ -84,13 +80,13 @@ it('searches options by group and label, without case or accents', async () => {
   const onAnswer = openDialog(() => pickOption({ title: 'Template', options: TEMPLATES }));
   fireEvent.changeText(screen.getByLabelText('Search'), 'REGENT robin');
   expect(screen.queryByText('152')).toBeNull();
-  await pressButton('DR400 Régent');
+  await pressControl('DR400 Régent');
   expect(onAnswer).toHaveBeenCalledWith('dr400');
 });
 
 it('offers every option again after a search without matches', async () => {
   openDialog(() => pickOption({ title: 'Template', options: TEMPLATES }));
   fireEvent.changeText(screen.getByLabelText('Search'), 'Boeing');
-  await pressButton('Show all');
+  await pressControl('Show all');
   expect(screen.getByText('152')).toBeOnTheScreen();
 });

@@ -1,10 +1,11 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { MAX_LINE_LENGTH } from '@/domain/text';
 import { useFigureFormat } from '@/store/use-figure-format';
 
+import { fillField, pressControl } from '../../../dev/testing/interactions';
 import { Button } from './button';
 import { FormQuantityField, FormTextField } from './form-fields';
 import { createFormResolver } from './form-resolver';
@@ -38,53 +39,48 @@ function renderForm() {
   return onSubmit;
 }
 
-const setText = (label: string, text: string) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-const pressButton = (name: string) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
-
 it('submits typed numbers, and null for an optional blank', async () => {
   const onSubmit = renderForm();
-  await setText('Tare', '4,5');
-  await pressButton('Save');
+  await fillField('Tare', '4,5');
+  await pressControl('Save');
   expect(onSubmit).toHaveBeenCalledWith({ operator: '', arm: null, tare: 4.5 });
 });
 
 it('refuses unparseable text in an optional field', async () => {
   const onSubmit = renderForm();
-  await setText('Arm', '1.2.3');
-  await pressButton('Save');
+  await fillField('Arm', '1.2.3');
+  await pressControl('Save');
   expect(onSubmit).not.toHaveBeenCalled();
   expect(screen.getByLabelText('Arm')).toHaveDisplayValue('1.2.3');
 });
 
 it('refuses a cleared required field instead of restoring its default', async () => {
   const onSubmit = renderForm();
-  await setText('Tare', '');
-  await pressButton('Save');
+  await fillField('Tare', '');
+  await pressControl('Save');
   expect(onSubmit).not.toHaveBeenCalled();
   expect(screen.getByText('This is required.')).toBeOnTheScreen();
 });
 
 it('clears unparseable text when the form is reset', async () => {
   renderForm();
-  await setText('Arm', 'a');
-  await setText('Arm', 'ab');
-  await pressButton('Reset');
+  await fillField('Arm', 'a');
+  await fillField('Arm', 'ab');
+  await pressControl('Reset');
   expect(screen.getByLabelText('Arm')).toHaveDisplayValue('');
 });
 
 it('keeps overlong text and names the limit', async () => {
   renderForm();
-  await setText('Operator', 'x'.repeat(121));
-  await pressButton('Save');
+  await fillField('Operator', 'x'.repeat(121));
+  await pressControl('Save');
   expect(screen.getByText('Too long: use at most 120 characters.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Operator')).toHaveDisplayValue('x'.repeat(121));
 });
 
 it('never shows an untranslated zod message', async () => {
   renderForm();
-  await setText('Arm', '101');
-  await pressButton('Save');
+  await fillField('Arm', '101');
+  await pressControl('Save');
   expect(screen.getByText('Check this value.')).toBeOnTheScreen();
 });

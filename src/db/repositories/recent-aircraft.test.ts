@@ -1,11 +1,11 @@
 import { createTestDatabase } from '../../../dev/testing/create-test-database';
-import { insertTestReport } from '../../../dev/testing/insert-test-report';
+import { storeReportRows } from '../../../dev/testing/store-records';
 import { listRecentAircraft } from './recent-aircraft';
 
 async function listAfterWeighing(registrations, text = '') {
   const database = await createTestDatabase();
   registrations.forEach((registration, index) =>
-    insertTestReport(database, { registration, performedAt: index }),
+    storeReportRows(database, { registration, performedAt: index }),
   );
   return listRecentAircraft(database, text).map(({ registration }) => registration);
 }

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { createTestDatabase } from '../../../dev/testing/create-test-database';
-import { insertTestReport, insertTestTemplate } from '../../../dev/testing/insert-test-report';
+import { storeReportRows, storeWeighing } from '../../../dev/testing/store-records';
 import { buildDraft, buildTemplate } from '../../../dev/testing/weighing-builders';
 import { weighings } from '../schema';
 import {
@@ -11,7 +11,6 @@ import {
   listReportPage,
   listReportTemplates,
 } from './report-list';
-import { insertWeighing } from './weighings';
 
 let database;
 
@@ -23,7 +22,7 @@ const getTime = (localDateTime) => new Date(localDateTime).getTime();
 const getRegistrations = (summaries) => summaries.map(({ weighing }) => weighing.registration);
 
 function insertAt(localDateTime, registration = localDateTime) {
-  return insertTestReport(database, { registration, performedAt: getTime(localDateTime) });
+  return storeReportRows(database, { registration, performedAt: getTime(localDateTime) });
 }
 
 function listSummaries(filter = {}) {
@@ -31,14 +30,13 @@ function listSummaries(filter = {}) {
 }
 
 function insertDraft(template = buildTemplate()) {
-  insertTestTemplate(database, template);
-  insertWeighing(database, buildDraft(template));
+  storeWeighing(database, buildDraft(template));
 }
 
 describe('listReportPage', () => {
   test('orders by the date of the weighing, not of the save', () => {
-    insertTestReport(database, { registration: 'NEWER', performedAt: 2000, savedAt: 3000 });
-    insertTestReport(database, { registration: 'BACKDATED', performedAt: 1000, savedAt: 4000 });
+    storeReportRows(database, { registration: 'NEWER', performedAt: 2000, savedAt: 3000 });
+    storeReportRows(database, { registration: 'BACKDATED', performedAt: 1000, savedAt: 4000 });
 
     expect(getRegistrations(listSummaries())).toEqual(['NEWER', 'BACKDATED']);
   });
@@ -122,7 +120,7 @@ describe('listReportPage', () => {
 
   test('marks a report as superseded only while the newer one exists', () => {
     const older = insertAt('2026-01-08T09:00');
-    const newer = insertTestReport(database, { supersedes: older });
+    const newer = storeReportRows(database, { supersedes: older });
     expect(listSummaries().map(({ isSuperseded }) => isSuperseded)).toEqual([false, true]);
 
     database.delete(weighings).where(eq(weighings.id, newer.weighing.id)).run();
@@ -132,7 +130,7 @@ describe('listReportPage', () => {
 
   test('marks both reports that share a number', () => {
     for (const [performedAt, number] of ['2027-001', '2027-001', '2027-002'].entries()) {
-      insertTestReport(database, { performedAt, number });
+      storeReportRows(database, { performedAt, number });
     }
 
     const marks = listSummaries().map(({ hasSharedNumber }) => hasSharedNumber);
@@ -143,15 +141,15 @@ describe('listReportPage', () => {
 
 test('countMatchingReports leaves out unfinished weighings', () => {
   insertDraft();
-  insertTestReport(database);
+  storeReportRows(database);
 
   expect(countMatchingReports(database, EMPTY_REPORT_FILTER)).toBe(1);
 });
 
 test('listRecentReports orders by the time of the save, up to the limit', () => {
-  insertTestReport(database, { registration: 'FIRST', performedAt: 2000, savedAt: 3000 });
-  insertTestReport(database, { registration: 'SECOND', performedAt: 2500, savedAt: 3500 });
-  insertTestReport(database, { registration: 'BACKDATED', performedAt: 1000, savedAt: 4000 });
+  storeReportRows(database, { registration: 'FIRST', performedAt: 2000, savedAt: 3000 });
+  storeReportRows(database, { registration: 'SECOND', performedAt: 2500, savedAt: 3500 });
+  storeReportRows(database, { registration: 'BACKDATED', performedAt: 1000, savedAt: 4000 });
 
   expect(getRegistrations(listRecentReports(database, 2))).toEqual(['BACKDATED', 'SECOND']);
 });
@@ -159,8 +157,8 @@ test('listRecentReports orders by the time of the save, up to the limit', () => 
 test('listReportTemplates has the templates with a report, hidden ones included', () => {
   insertDraft(buildTemplate({ model: 'Draft only' }));
   const template = buildTemplate({ model: 'Retired', isHidden: true });
-  insertTestReport(database, { template });
-  insertTestReport(database, { template });
+  storeReportRows(database, { template });
+  storeReportRows(database, { template });
 
   expect(listReportTemplates(database)).toEqual([
     { id: template.id, brandName: 'Testcraft', model: 'Retired', isHidden: true },

@@ -1,5 +1,5 @@
 import { createTestDatabase } from '../../../dev/testing/create-test-database';
-import { insertTestReport } from '../../../dev/testing/insert-test-report';
+import { storeReportRows } from '../../../dev/testing/store-records';
 import { buildCorrection } from '../../../dev/testing/weighing-builders';
 import type { Database } from '../database';
 import { corrections, photos, readings, reports, results, weighings } from '../schema';
@@ -19,11 +19,11 @@ beforeEach(async () => {
 });
 
 const insertInYear = (year, options = {}) =>
-  insertTestReport(database, { performedAt: new Date(year, 0).getTime(), ...options });
+  storeReportRows(database, { performedAt: new Date(year, 0).getTime(), ...options });
 
 describe('findReport', () => {
   test('reads back the whole record', () => {
-    const savedReport = insertTestReport(database, { corrections: [buildCorrection()] });
+    const savedReport = storeReportRows(database, { corrections: [buildCorrection()] });
     expect(findReport(database, savedReport.report.id)).toEqual(savedReport);
   });
 
@@ -42,22 +42,22 @@ describe('findPreviousReport', () => {
   });
 
   test('matches a registration typed another way', () => {
-    const expected = insertTestReport(database, { performedAt: 1000 });
+    const expected = storeReportRows(database, { performedAt: 1000 });
     expect(findPreviousReport(database, { registration: 'F GXYZ', performedAt: 2000 })).toEqual(
       expected,
     );
   });
 
   test('ignores other aircraft', () => {
-    insertTestReport(database, { performedAt: 1000 });
+    storeReportRows(database, { performedAt: 1000 });
     expect(findPreviousReport(database, { registration: 'F-GXY', performedAt: 2000 })).toBeNull();
   });
 });
 
 describe('findRelatedReports', () => {
   test('links a superseded report and its successor both ways', () => {
-    const older = insertTestReport(database);
-    const newer = insertTestReport(database, { supersedes: older });
+    const older = storeReportRows(database);
+    const newer = storeReportRows(database, { supersedes: older });
     expect(findRelatedReports(database, newer.report).superseded?.id).toBe(older.report.id);
     expect(findRelatedReports(database, older.report).supersededBy).toMatchObject([
       { id: newer.report.id },
@@ -65,15 +65,15 @@ describe('findRelatedReports', () => {
   });
 
   test('no longer marks a report once its successor is deleted', () => {
-    const older = insertTestReport(database);
-    deleteReportRows(database, insertTestReport(database, { supersedes: older }).report.id);
+    const older = storeReportRows(database);
+    deleteReportRows(database, storeReportRows(database, { supersedes: older }).report.id);
     expect(findRelatedReports(database, older.report).supersededBy).toEqual([]);
   });
 
   test('lists only the other reports that have the same number', () => {
-    const { report } = insertTestReport(database, { number: '2027-001' });
-    const other = insertTestReport(database, { number: '2027-001' });
-    insertTestReport(database, { number: '2027-002' });
+    const { report } = storeReportRows(database, { number: '2027-001' });
+    const other = storeReportRows(database, { number: '2027-001' });
+    storeReportRows(database, { number: '2027-002' });
     expect(findRelatedReports(database, report).sameNumber).toMatchObject([
       { id: other.report.id },
     ]);
@@ -82,7 +82,7 @@ describe('findRelatedReports', () => {
 
 describe('deleteReportRows', () => {
   test('leaves no row of the report', () => {
-    const { report } = insertTestReport(database, {
+    const { report } = storeReportRows(database, {
       corrections: [buildCorrection()],
       photos: [{ id: 'a', fileUri: 'photos/a.jpg', takenAt: 0 }],
     });
@@ -93,8 +93,8 @@ describe('deleteReportRows', () => {
   });
 
   test('does not change the report that superseded it', () => {
-    const older = insertTestReport(database);
-    const newer = insertTestReport(database, { supersedes: older });
+    const older = storeReportRows(database);
+    const newer = storeReportRows(database, { supersedes: older });
     deleteReportRows(database, older.report.id);
     expect(findReport(database, newer.report.id)).toEqual(newer);
   });

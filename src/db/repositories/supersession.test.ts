@@ -1,5 +1,5 @@
 import { createTestDatabase } from '../../../dev/testing/create-test-database';
-import { insertTestReport } from '../../../dev/testing/insert-test-report';
+import { storeReportRows } from '../../../dev/testing/store-records';
 import type { Database } from '../database';
 import { listRecentAircraft } from './recent-aircraft';
 import { listRecentReports } from './report-list';
@@ -16,7 +16,7 @@ function saveAt(number, dateTime, options = {}) {
   const identity = { registration: 'F-GXYZ', performedAt: new Date(dateTime).getTime() };
   const supersedes = findPreviousReport(database, { ...identity, ...options });
   const savedAt = Number(number);
-  return insertTestReport(database, { ...identity, number, savedAt, supersedes, ...options });
+  return storeReportRows(database, { ...identity, number, savedAt, supersedes, ...options });
 }
 
 const listCurrentNumbers = () =>

@@ -1,5 +1,5 @@
 import { createTestDatabase } from '../../../dev/testing/create-test-database';
-import { insertTestTemplate } from '../../../dev/testing/insert-test-report';
+import { storeTemplate } from '../../../dev/testing/store-records';
 import { buildDraft, buildTemplate } from '../../../dev/testing/weighing-builders';
 import catalogue from '../predefined-templates.json';
 
@@ -19,7 +19,7 @@ let template;
 beforeEach(async () => {
   database = await createTestDatabase();
   template = buildTemplate({ model: `O'Brien "100%"` });
-  insertTestTemplate(database, template);
+  storeTemplate(database, template);
 });
 
 const listBrandIds = () => listBrands(database).map(({ id }) => id);

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { createTestDatabase } from '../../../dev/testing/create-test-database';
-import { storeWeighing } from '../../../dev/testing/report-builders';
+import { storeWeighing } from '../../../dev/testing/store-records';
 import {
   buildCapturedWeighing,
   buildCorrection,

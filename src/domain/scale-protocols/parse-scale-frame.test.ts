@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
 import { INDICATORS } from '../../../dev/simulator/indicators';
-import publishedFrames from '../../../dev/testing/scale-frames.json';
+import publishedFrames from '../../../dev/testing/fixtures/scale-frames.json';
 import { SCALE_PROTOCOLS } from '../scale';
 import { convertScaleWeight } from '../units';
 import { parseScaleFrame } from './parse-scale-frame';
 import { PROTOCOLS_BY_ID } from './protocols';
 
-const SEEDED = { seed: 20270110, numRuns: 2000 };
+const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 2000 };
 
 const stripTerminators = (frame: string) => frame.replace(/[\r\n]/g, '');
 
@@ -91,7 +91,7 @@ test('decodes any weight that an indicator encodes', () => {
       const mode = protocol === 'mtSics' ? null : flaggedMode;
       expect(parseScaleFrame(line)).toEqual({ status: 'ok', weight, unit, isStable, mode });
     }),
-    SEEDED,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -109,7 +109,7 @@ test('no parser throws, and every weight is finite', () => {
       const frame = parseScaleFrame(line);
       expect(frame.status !== 'ok' || Number.isFinite(frame.weight)).toBe(true);
     }),
-    SEEDED,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -121,6 +121,6 @@ test('no frame that is truncated at either end gives a different weight', () => 
         if (frame.status === 'ok') expect(frame).toEqual(parseScaleFrame(line));
       }
     }),
-    SEEDED,
+    PROPERTY_OPTIONS,
   );
 });

@@ -7,18 +7,21 @@ import {
   editCentralHeader,
   replaceInEntry,
 } from '../../../dev/testing/edit-backup';
+import { encodeText } from '../../../dev/testing/encode-text';
+import { createInstallation } from '../../../dev/testing/installation';
+import { buildSavedReport } from '../../../dev/testing/report-builders';
+import { snapshotStorage } from '../../../dev/testing/snapshot-storage';
+import { storeReport } from '../../../dev/testing/store-records';
 import {
-  addPhotoRow,
-  createInstallation,
-  encodeText,
   exportBackup,
   importBackup,
   PICKED_BACKUP_PATH,
-  snapshotStorage,
-  storeReport,
-} from '../../../dev/testing/installation';
-import { buildSavedReport } from '../../../dev/testing/report-builders';
-import { buildCapturedWeighing, buildTemplate } from '../../../dev/testing/weighing-builders';
+} from '../../../dev/testing/transfer-backup';
+import {
+  addPhotoRow,
+  buildCapturedWeighing,
+  buildTemplate,
+} from '../../../dev/testing/weighing-builders';
 import { BackupRefusedError } from './backup-error';
 import { LIBRARY_ENTRY, MANIFEST_ENTRY } from './backup-format';
 import { MAX_ARCHIVE_BYTES, MAX_ENTRY_BYTES } from './backup-limits';

@@ -1,11 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getBackupStatus } from '@/db/repositories/backups';
 import { setMetadata } from '@/db/repositories/metadata';
 
-import { storeReport } from '../../../dev/testing/installation';
+import { pressControl } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/render-app';
 import { buildSavedReport } from '../../../dev/testing/report-builders';
+import { storeReport } from '../../../dev/testing/store-records';
 import { PART_LIMITS, RECORDS_PER_BATCH } from './backup-limits';
 
 const BACKUP_TIME = new Date(2027, 0, 5, 14, 30).getTime();
@@ -15,10 +16,6 @@ function renderBackupScreen() {
     url: '/settings/backup',
     prepare: (context) => storeReport(context, buildSavedReport(undefined, { createdAt: 1 })),
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('Settings shows the date of the last backup and how many reports are newer', async () => {
@@ -31,7 +28,7 @@ test('Settings shows the date of the last backup and how many reports are newer'
     },
   });
 
-  await pressButton(/Last backup 5 Jan 2027\s2 reports are newer/);
+  await pressControl(/Last backup 5 Jan 2027\s2 reports are newer/);
 
   expect(await screen.findByText('5 Jan 2027, 14:30')).toBeOnTheScreen();
 });
@@ -46,7 +43,7 @@ test('before the first backup every report is counted', async () => {
 test('a backup goes to the share sheet as one zip file and updates the status', async () => {
   const app = await renderBackupScreen();
 
-  await pressButton('Back up now');
+  await pressControl('Back up now');
 
   expect(await screen.findByText('No newer reports')).toBeOnTheScreen();
   expect(app.services.sharedFiles).toMatchObject([
@@ -59,11 +56,11 @@ test('a backup goes to the share sheet as one zip file and updates the status', 
 
 test('sharing again sends the same file without writing it again', async () => {
   const { services } = await renderBackupScreen();
-  await pressButton('Back up now');
+  await pressControl('Back up now');
   await screen.findByText('Backup made');
   const { writeCount } = services.files;
 
-  await pressButton(/Share again/);
+  await pressControl(/Share again/);
 
   expect(services.sharedFiles).toHaveLength(2);
   expect(services.files.writeCount).toBe(writeCount);
@@ -73,7 +70,7 @@ test('a lost PDF is pointed out after the backup', async () => {
   const app = await renderBackupScreen();
   app.services.files.deletePath(app.prepared.report.pdfUri);
 
-  await pressButton('Back up now');
+  await pressControl('Back up now');
 
   expect(await screen.findByText(/1 file is missing from this backup/)).toBeOnTheScreen();
 });
@@ -82,10 +79,10 @@ test('a full disk is named, and the backup works once there is room', async () =
   const { services } = await renderBackupScreen();
   services.files.setAvailableBytes(0);
 
-  await pressButton('Back up now');
+  await pressControl('Back up now');
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
   services.files.setAvailableBytes();
-  await pressButton('Back up now');
+  await pressControl('Back up now');
 
   expect(await screen.findByText('Backup made')).toBeOnTheScreen();
   expect(screen.queryByText(/storage is full/)).not.toBeOnTheScreen();
@@ -95,7 +92,7 @@ test('a share sheet that fails does not count as a backup', async () => {
   const app = await renderBackupScreen();
   jest.spyOn(app.services, 'shareFile').mockRejectedValue(new Error('No activity'));
 
-  await pressButton('Back up now');
+  await pressControl('Back up now');
 
   expect(await screen.findByText('The backup was not made')).toBeOnTheScreen();
   expect(getBackupStatus(app.database).lastBackupAt).toBeNull();
@@ -112,11 +109,11 @@ test('a backup past 2 GB counts only when every part has been shared', async () 
     .spyOn(services.files, 'getFileSize')
     .mockImplementation((path) => (path.endsWith('.pdf') ? pdfSize : getFileSize(path)));
 
-  await pressButton('Back up now');
-  await pressButton('Share part 1 of 2');
+  await pressControl('Back up now');
+  await pressControl('Share part 1 of 2');
   await screen.findByRole('button', { name: 'Share part 2 of 2' });
   expect(getBackupStatus(database).lastBackupAt).toBeNull();
-  await pressButton('Share part 2 of 2');
+  await pressControl('Share part 2 of 2');
 
   expect(await screen.findByText('Backup made')).toBeOnTheScreen();
   expect(getBackupStatus(database).lastBackupAt).not.toBeNull();

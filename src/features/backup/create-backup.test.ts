@@ -7,22 +7,15 @@ import { listTemplates, setTemplateHidden } from '@/db/repositories/templates';
 import { listWeighingIds } from '@/db/repositories/weighing-batches';
 import { StorageFullError } from '@/domain/errors';
 
+import { encodeText } from '../../../dev/testing/encode-text';
+import { createInstallation } from '../../../dev/testing/installation';
+import { buildSavedReport, buildSettings } from '../../../dev/testing/report-builders';
+import { buildScale } from '../../../dev/testing/scale-builders';
+import { snapshotStorage } from '../../../dev/testing/snapshot-storage';
+import { storeReport, storeWeighing } from '../../../dev/testing/store-records';
+import { exportBackup, importBackup } from '../../../dev/testing/transfer-backup';
 import {
   addPhotoRow,
-  createInstallation,
-  encodeText,
-  exportBackup,
-  importBackup,
-  snapshotStorage,
-  storeReport,
-} from '../../../dev/testing/installation';
-import {
-  buildSavedReport,
-  buildScale,
-  buildSettings,
-  storeWeighing,
-} from '../../../dev/testing/report-builders';
-import {
   buildCapturedWeighing,
   buildCorrection,
   buildDraft,

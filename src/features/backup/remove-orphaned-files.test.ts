@@ -1,16 +1,10 @@
 import { writeCacheFile } from '../../../dev/testing/cache-directory';
+import { encodeText } from '../../../dev/testing/encode-text';
+import { createInstallation } from '../../../dev/testing/installation';
+import { buildSavedReport, buildSettings } from '../../../dev/testing/report-builders';
+import { storeReport, storeWeighing } from '../../../dev/testing/store-records';
 import {
   addPhotoRow,
-  createInstallation,
-  encodeText,
-  storeReport,
-} from '../../../dev/testing/installation';
-import {
-  buildSavedReport,
-  buildSettings,
-  storeWeighing,
-} from '../../../dev/testing/report-builders';
-import {
   buildCapturedWeighing,
   buildDraft,
   buildTemplate,

@@ -6,23 +6,15 @@ import { findWeighing } from '@/db/repositories/weighings';
 import { deleteReport } from '@/features/reports/delete-report';
 
 import { editBackup, replaceInEntry } from '../../../dev/testing/edit-backup';
+import { encodeText } from '../../../dev/testing/encode-text';
+import { createInstallation } from '../../../dev/testing/installation';
+import { buildSavedReport, buildSettings } from '../../../dev/testing/report-builders';
+import { buildScale } from '../../../dev/testing/scale-builders';
+import { snapshotStorage } from '../../../dev/testing/snapshot-storage';
+import { storeReport, storeTemplate, storeWeighing } from '../../../dev/testing/store-records';
+import { exportBackup, importBackup } from '../../../dev/testing/transfer-backup';
 import {
   addPhotoRow,
-  createInstallation,
-  encodeText,
-  exportBackup,
-  importBackup,
-  snapshotStorage,
-  storeReport,
-} from '../../../dev/testing/installation';
-import {
-  buildSavedReport,
-  buildScale,
-  buildSettings,
-  storeTemplateOf,
-  storeWeighing,
-} from '../../../dev/testing/report-builders';
-import {
   buildCapturedWeighing,
   buildDraft,
   buildTemplate,
@@ -41,9 +33,9 @@ async function restoreSource(options) {
   return importBackup(target, await exportBackup(source), options);
 }
 
-function storeTemplate({ database }, overrides) {
+function storeNewTemplate({ database }, overrides) {
   const template = buildTemplate(overrides);
-  storeTemplateOf(database, buildDraft(template));
+  storeTemplate(database, template);
   return template;
 }
 
@@ -199,8 +191,8 @@ describe('templates, brands and scales', () => {
     ['z-526 tréner', 'Z-526 Trener', 'z-526 tréner (2)'],
     ['M'.repeat(60), 'M'.repeat(60), `${'M'.repeat(56)} (2)`],
   ])('a template named "%s" is kept beside its namesake', async (model, ownModel, expected) => {
-    const restored = storeTemplate(source, { model });
-    const own = storeTemplate(target, { model: ownModel });
+    const restored = storeNewTemplate(source, { model });
+    const own = storeNewTemplate(target, { model: ownModel });
 
     expect(await restoreSource()).toMatchObject({ renamedTemplateCount: 1 });
     expect(findTemplate(target.database, own.id).model).toBe(ownModel);
@@ -208,8 +200,12 @@ describe('templates, brands and scales', () => {
   });
 
   test('a brand that both phones added becomes one brand', async () => {
-    const restored = storeTemplate(source, { brandId: 'other', brandName: 'ZLIN', model: 'Z-42' });
-    storeTemplate(target, { brandId: 'own', brandName: 'Zlín' });
+    const restored = storeNewTemplate(source, {
+      brandId: 'other',
+      brandName: 'ZLIN',
+      model: 'Z-42',
+    });
+    storeNewTemplate(target, { brandId: 'own', brandName: 'Zlín' });
 
     await restoreSource();
 
@@ -267,8 +263,8 @@ test('restoring twice changes nothing, whatever the first restore had to resolve
   const weighing = addPhotoRow(buildCapturedWeighing());
   storeReport(source, buildSavedReport(weighing, { id: 'other' }));
   storeReport(target, buildSavedReport(weighing, { id: 'own' }));
-  storeTemplate(source, { brandId: 'other', brandName: 'Zlin' });
-  storeTemplate(target, { brandId: 'own', brandName: 'Zlin' });
+  storeNewTemplate(source, { brandId: 'other', brandName: 'Zlin' });
+  storeNewTemplate(target, { brandId: 'own', brandName: 'Zlin' });
   storeWeighing(source.database, buildDraft());
   await restoreSource();
   const expected = snapshotStorage(target);

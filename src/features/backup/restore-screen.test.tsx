@@ -4,21 +4,19 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useSettings } from '@/store/settings';
 
 import { corruptText, replaceInEntry } from '../../../dev/testing/edit-backup';
+import { encodeText } from '../../../dev/testing/encode-text';
+import { createInstallation } from '../../../dev/testing/installation';
+import { pressControl } from '../../../dev/testing/interactions';
+import { advanceTime, renderApp } from '../../../dev/testing/render-app';
+import { buildSavedReport, buildSettings } from '../../../dev/testing/report-builders';
+import { snapshotStorage } from '../../../dev/testing/snapshot-storage';
+import { storeReport, storeWeighing } from '../../../dev/testing/store-records';
+import { exportBackup } from '../../../dev/testing/transfer-backup';
 import {
   addPhotoRow,
-  createInstallation,
-  encodeText,
-  exportBackup,
-  snapshotStorage,
-  storeReport,
-} from '../../../dev/testing/installation';
-import { advanceTime, renderApp } from '../../../dev/testing/render-app';
-import {
-  buildSavedReport,
-  buildSettings,
-  storeWeighing,
-} from '../../../dev/testing/report-builders';
-import { buildCapturedWeighing, buildDraft } from '../../../dev/testing/weighing-builders';
+  buildCapturedWeighing,
+  buildDraft,
+} from '../../../dev/testing/weighing-builders';
 import { MANIFEST_ENTRY } from './backup-format';
 
 const savedReport = buildSavedReport(addPhotoRow(buildCapturedWeighing(), 'p1'));
@@ -32,15 +30,11 @@ beforeAll(async () => {
   backup = await exportBackup(source);
 });
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function pickFile(bytes, options = {}) {
   const app = await renderApp({ url: '/settings/backup', ...options });
   app.services.documentsToPick.push({ name: 'backup.zip', bytes });
-  await pressButton(/Restore from a backup/);
-  await pressButton('Choose a backup file');
+  await pressControl(/Restore from a backup/);
+  await pressControl('Choose a backup file');
   return app;
 }
 
@@ -57,7 +51,7 @@ async function startSuspendedRestore() {
     );
   await screen.findByRole('button', { name: 'Restore' });
   const snapshot = snapshotStorage(app);
-  await pressButton('Restore');
+  await pressControl('Restore');
   await screen.findByRole('progressbar');
   return { app, snapshot, resumeRestore: () => act(async () => resume()) };
 }
@@ -65,7 +59,7 @@ async function startSuspendedRestore() {
 test('closing the picker leaves the screen as it was', async () => {
   await renderApp({ url: '/settings/restore' });
 
-  await pressButton('Choose a backup file');
+  await pressControl('Choose a backup file');
 
   expect(screen.getByText('Bring your records back')).toBeOnTheScreen();
 });
@@ -82,9 +76,9 @@ test('the contents are shown before anything is restored', async () => {
 test('a fresh install takes the records and the settings', async () => {
   const app = await pickFile(backup);
 
-  await pressButton('Restore');
+  await pressControl('Restore');
   await screen.findByText('Backup restored');
-  await pressButton('Done');
+  await pressControl('Done');
 
   expect(await screen.findByText('1 report to back up')).toBeOnTheScreen();
   expect(app.services.files.listFiles('temporary')).toEqual([]);
@@ -95,7 +89,7 @@ test('a fresh install takes the records and the settings', async () => {
 test('a phone with its own signer keeps its settings by default', async () => {
   await pickFile(backup, { settings: { signerName: 'Own signer' } });
 
-  await pressButton('Restore');
+  await pressControl('Restore');
 
   expect(await screen.findByText('This phone’s settings were kept.')).toBeOnTheScreen();
   expect(useSettings.getState()).toMatchObject({ companyName: '', signerName: 'Own signer' });
@@ -105,7 +99,7 @@ test('the switch applies the settings on a phone that has its own', async () => 
   await pickFile(backup, { settings: { signerName: 'Own signer' } });
 
   await userEvent.press(await screen.findByRole('switch', { name: /Restore settings too/ }));
-  await pressButton('Restore');
+  await pressControl('Restore');
 
   await screen.findByText('Backup restored');
   expect(useSettings.getState()).toMatchObject({ companyName: 'Hangar Sud', signerName: '' });
@@ -115,7 +109,7 @@ test('settings that cannot be stored are reported, and the records stay', async 
   const app = await pickFile(backup);
   jest.spyOn(app.services.keyValueStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
 
-  await pressButton('Restore');
+  await pressControl('Restore');
 
   expect(await screen.findByText(/The settings could not be saved/)).toBeOnTheScreen();
   expect(snapshotStorage(app).rowsByTable.reports).toHaveLength(1);
@@ -124,7 +118,7 @@ test('settings that cannot be stored are reported, and the records stay', async 
 test('shared report numbers and renamed templates are pointed out', async () => {
   await pickFile(backup, { prepare: (context) => storeReport(context) });
 
-  await pressButton('Restore');
+  await pressControl('Restore');
 
   expect(await screen.findByText(/2 reports now have the same number/)).toBeOnTheScreen();
   expect(screen.getByText(/1 template had a name that was taken/)).toBeOnTheScreen();
@@ -135,10 +129,10 @@ test('one part of a backup leads on to the next, which may add nothing', async (
   const { services } = await pickFile(firstPart);
   services.documentsToPick.push({ name: 'second.zip', bytes: backup });
 
-  await pressButton('Restore');
-  await pressButton('Choose the next part');
+  await pressControl('Restore');
+  await pressControl('Choose the next part');
   await screen.findByText('All are on this phone');
-  await pressButton('Restore');
+  await pressControl('Restore');
 
   expect(await screen.findByText('No new records')).toBeOnTheScreen();
 });
@@ -161,7 +155,7 @@ test.each([
 test('a corrupt photo is named as damage during the restore', async () => {
   await pickFile(corruptText(backup, 'photos/p1.jpgPK\x07'));
 
-  await pressButton('Restore');
+  await pressControl('Restore');
 
   expect(await screen.findByText(/This backup is damaged/)).toBeOnTheScreen();
 });
@@ -171,10 +165,10 @@ test('a full disk keeps the chosen file, and the restore works once there is roo
   await screen.findByRole('button', { name: 'Restore' });
   services.files.setAvailableBytes(0);
 
-  await pressButton('Restore');
+  await pressControl('Restore');
   await screen.findByText(/storage is full/);
   services.files.setAvailableBytes();
-  await pressButton('Restore');
+  await pressControl('Restore');
 
   expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
 });
@@ -183,7 +177,7 @@ test('Cancel returns to the contents and leaves no trace', async () => {
   const { app, snapshot, resumeRestore } = await startSuspendedRestore();
   expect(useKeepAwake).toHaveBeenCalled();
 
-  await pressButton('Cancel');
+  await pressControl('Cancel');
   await resumeRestore();
 
   expect(await screen.findByRole('button', { name: 'Restore' })).toBeOnTheScreen();
@@ -193,8 +187,8 @@ test('Cancel returns to the contents and leaves no trace', async () => {
 test('Back during a restore asks first, and Continue lets it finish', async () => {
   const { resumeRestore } = await startSuspendedRestore();
 
-  await pressButton('Back');
-  await pressButton('Continue');
+  await pressControl('Back');
+  await pressControl('Continue');
   await advanceTime(200);
   await resumeRestore();
 
@@ -205,7 +199,7 @@ test('leaving the screen deletes the copy of the chosen file', async () => {
   const app = await pickFile(backup);
   await screen.findByRole('button', { name: 'Restore' });
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(app.services.files.listFiles('')).toEqual([]);
 });

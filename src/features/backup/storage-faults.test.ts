@@ -8,29 +8,21 @@ import { saveReport } from '@/features/reports/save-report';
 import { discardWeighing } from '@/features/weighing/discard-weighing';
 
 import { writeCacheFile } from '../../../dev/testing/cache-directory';
-import {
-  addPhotoRow,
-  createInstallation,
-  encodeText,
-  exportBackup,
-  importBackup,
-  restartInstallation,
-  snapshotStorage,
-  storeReport,
-} from '../../../dev/testing/installation';
-import {
-  buildSavedReport,
-  buildSettings,
-  storeWeighing,
-} from '../../../dev/testing/report-builders';
+import { encodeText } from '../../../dev/testing/encode-text';
+import { createInstallation, restartInstallation } from '../../../dev/testing/installation';
+import { buildSavedReport, buildSettings } from '../../../dev/testing/report-builders';
+import { snapshotStorage } from '../../../dev/testing/snapshot-storage';
 import {
   failFileWrite,
   failRender,
   failRowWrite,
   suspendRender,
 } from '../../../dev/testing/storage-faults';
+import { storeReport, storeWeighing } from '../../../dev/testing/store-records';
 import { encodeTestImage } from '../../../dev/testing/test-image';
+import { exportBackup, importBackup } from '../../../dev/testing/transfer-backup';
 import {
+  addPhotoRow,
   buildCapturedWeighing,
   buildDraft,
   buildTemplate,

@@ -1,7 +1,7 @@
 import { EMPTY_REPORT_FILTER, listReportPage } from '@/db/repositories/report-list';
 
 import { createTestDatabase } from '../../../dev/testing/create-test-database';
-import { insertTestReport } from '../../../dev/testing/insert-test-report';
+import { storeReportRows } from '../../../dev/testing/store-records';
 import { buildHistoryItems } from './history-items';
 
 test.each([
@@ -11,7 +11,7 @@ test.each([
 ])('with %i pages loaded, the month counts are %j', async (pageCount, expectedCounts) => {
   const database = await createTestDatabase();
   for (const date of ['2027-01-09', '2027-01-05', '2027-01-01', '2026-01-31', '2026-01-02']) {
-    insertTestReport(database, { performedAt: new Date(`${date}T00:00`).getTime() });
+    storeReportRows(database, { performedAt: new Date(`${date}T00:00`).getTime() });
   }
   const pages = [];
   while (pages.length < pageCount) {

@@ -2,14 +2,13 @@ import { act, fireEvent, screen, userEvent, within } from '@testing-library/reac
 import { subYears } from 'date-fns/subYears';
 import { router } from 'expo-router';
 
-import { insertTestReport } from '../../../dev/testing/insert-test-report';
+import { getButton, pressControl } from '../../../dev/testing/interactions';
+import { storeCapturedWeighing, storeReportRows } from '../../../dev/testing/store-records';
 import { advanceTime, renderApp } from '../../../dev/testing/render-app';
-import { insertTestWeighing } from '../../../dev/testing/save-test-report';
 import { buildCorrection, buildTemplate } from '../../../dev/testing/weighing-builders';
 import { HISTORY_PAGE_SIZE } from './use-report-pages';
 
 const getTime = (localDateTime) => new Date(localDateTime).getTime();
-const getCard = (name) => screen.getByRole('button', { name });
 const queryRegistrations = () =>
   screen.queryAllByText(/^(F-GXYZ|TC-ABC|G-ABCD)$/).map((text) => text.props.children);
 
@@ -17,7 +16,7 @@ function renderHistory(reports, settings = {}) {
   return renderApp({
     url: '/history',
     settings,
-    prepare: ({ database }) => reports.map((options) => insertTestReport(database, options)),
+    prepare: ({ database }) => reports.map((options) => storeReportRows(database, options)),
   });
 }
 
@@ -30,14 +29,8 @@ function renderThreeReports() {
   ]);
 }
 
-/** Waits out the dismissal of a dialog, and the query that follows. */
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(200);
-}
-
 async function pickDate(fieldLabel, localDateTime) {
-  await pressButton(fieldLabel);
+  await pressControl(fieldLabel);
   fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(localDateTime));
 }
 
@@ -63,7 +56,7 @@ test('a card shows the figures in the units of Settings', async () => {
   const template = buildTemplate({ lemac: 700, macLength: 1200, fwdLimit: 850, aftLimit: 1000 });
   await renderHistory([{ template }], { unitSystem: 'imperial' });
 
-  expect(getCard('F-GXYZ')).toHaveTextContent(/Forward of limit.*2,204.6 lb32.28 in10.0 % MAC/);
+  expect(getButton('F-GXYZ')).toHaveTextContent(/Forward of limit.*2,204.6 lb32.28 in10.0 % MAC/);
 });
 
 test.each([
@@ -73,20 +66,20 @@ test.each([
 ])('a card names its weight "%s"', async (expectedKind, report) => {
   await renderHistory([report]);
 
-  expect(getCard('F-GXYZ')).toHaveTextContent(expectedKind, { exact: false });
+  expect(getButton('F-GXYZ')).toHaveTextContent(expectedKind, { exact: false });
 });
 
 test('only the older report is marked as superseded', async () => {
   await renderApp({
     url: '/history',
     prepare: ({ database }) => {
-      const older = insertTestReport(database, { number: '2026-001', performedAt: 0 });
-      insertTestReport(database, { number: '2027-001', supersedes: older });
+      const older = storeReportRows(database, { number: '2026-001', performedAt: 0 });
+      storeReportRows(database, { number: '2027-001', supersedes: older });
     },
   });
 
-  expect(within(getCard(/2026-001/)).getByText('Superseded')).toBeOnTheScreen();
-  expect(within(getCard(/2027-001/)).queryByText('Superseded')).toBeNull();
+  expect(within(getButton(/2026-001/)).getByText('Superseded')).toBeOnTheScreen();
+  expect(within(getButton(/2027-001/)).queryByText('Superseded')).toBeNull();
 });
 
 test('reports that share a number are both marked', async () => {
@@ -98,7 +91,7 @@ test('reports that share a number are both marked', async () => {
 test('a card opens its report', async () => {
   const app = await renderHistory([{}]);
 
-  await pressButton('F-GXYZ');
+  await pressControl('F-GXYZ');
 
   expect(app.getPathname()).toBe(`/reports/${app.prepared[0].report.id}`);
 });
@@ -114,8 +107,8 @@ test('the end of the list loads the next page', async () => {
 test('a deleted report is gone on the way back to the list', async () => {
   await renderThreeReports();
 
-  await pressButton('TC-ABC');
-  await pressButton('Delete report');
+  await pressControl('TC-ABC');
+  await pressControl('Delete report');
   await userEvent.press(screen.getByLabelText('Delete'));
   await advanceTime(500);
 
@@ -124,13 +117,13 @@ test('a deleted report is gone on the way back to the list', async () => {
 
 test('a saved report appears in a list that is already open', async () => {
   const app = await renderThreeReports();
-  const weighing = insertTestWeighing(app, { registration: 'N123AB' });
+  const weighing = storeCapturedWeighing(app, { registration: 'N123AB' });
   act(() => router.push(`/weighing/${weighing.id}/result`));
 
-  await pressButton('Save report');
-  await pressButton('Back');
+  await pressControl('Save report');
+  await pressControl('Back');
 
-  expect(getCard(/N123AB/)).toHaveTextContent(/No. 2027-001/);
+  expect(getButton(/N123AB/)).toHaveTextContent(/No. 2027-001/);
 });
 
 test('filters by part of a registration', async () => {
@@ -144,8 +137,8 @@ test('filters by part of a registration', async () => {
 test('filters by a hidden template', async () => {
   await renderThreeReports();
 
-  await pressButton('All templates');
-  await pressButton('Hidden template');
+  await pressControl('All templates');
+  await pressControl('Hidden template');
 
   expect(queryRegistrations()).toEqual(['G-ABCD']);
 });
@@ -156,8 +149,8 @@ test('filters by last year', async () => {
     { registration: 'F-GXYZ', performedAt: subYears(Date.now(), 1).getTime() },
   ]);
 
-  await pressButton('Any date');
-  await pressButton('Last year');
+  await pressControl('Any date');
+  await pressControl('Last year');
 
   expect(queryRegistrations()).toEqual(['F-GXYZ']);
 });
@@ -165,8 +158,8 @@ test('filters by last year', async () => {
 test('filters by chosen dates, both included', async () => {
   await renderThreeReports();
 
-  await pressButton('Any date');
-  await pressButton('Choose dates…');
+  await pressControl('Any date');
+  await pressControl('Choose dates…');
   await pickDate('From', '2026-12-18T15:00');
   await pickDate('To', '2027-01-08T08:00');
 
@@ -176,8 +169,8 @@ test('filters by chosen dates, both included', async () => {
 test('an end date before the start date moves the start', async () => {
   await renderThreeReports();
 
-  await pressButton('Any date');
-  await pressButton('Choose dates…');
+  await pressControl('Any date');
+  await pressControl('Choose dates…');
   await pickDate('From', '2027-01-08T08:00');
   await pickDate('To', '2026-12-18T15:00');
 
@@ -189,7 +182,7 @@ test('a filter with no match says so, and can be cleared', async () => {
   await userEvent.type(screen.getByRole('searchbox'), 'N1');
   expect(screen.getByText('No matching reports')).toBeOnTheScreen();
 
-  await pressButton('Clear filters');
+  await pressControl('Clear filters');
 
   expect(queryRegistrations()).toHaveLength(3);
 });
@@ -198,7 +191,7 @@ test('exports the filtered reports through the share sheet', async () => {
   const { services } = await renderThreeReports();
   await userEvent.type(screen.getByRole('searchbox'), 'abc');
 
-  await pressButton('Export as CSV');
+  await pressControl('Export as CSV');
 
   const [{ name, mimeType, bytes }] = services.sharedFiles;
   expect([name, mimeType]).toEqual([expect.stringMatching(/^Weighing-history_.*csv$/), 'text/csv']);
@@ -213,7 +206,7 @@ test('an export on a full disk names the cause and can be tried again', async ()
   const { services } = await renderThreeReports();
   services.files.setAvailableBytes(0);
 
-  await pressButton('Export as CSV');
+  await pressControl('Export as CSV');
 
   expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Export as CSV' })).toBeEnabled();

@@ -1,8 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { insertWeighing } from '@/db/repositories/weighings';
-
-import { insertTestReport, insertTestTemplate } from '../../../dev/testing/insert-test-report';
+import { pressControl } from '../../../dev/testing/interactions';
+import { storeReportRows, storeWeighing } from '../../../dev/testing/store-records';
 import { advanceTime, renderApp } from '../../../dev/testing/render-app';
 import { buildDraft, buildTemplate } from '../../../dev/testing/weighing-builders';
 
@@ -11,15 +10,13 @@ function renderDrafts(...draftOverrides) {
     prepare: ({ database }) =>
       draftOverrides.map((overrides) => {
         const draft = buildDraft(buildTemplate(), overrides);
-        insertTestTemplate(database, draft.templateSnapshot);
-        insertWeighing(database, draft);
+        storeWeighing(database, draft);
         return draft;
       }),
   });
 }
 
-const renderOneReport = () => renderApp({ prepare: ({ database }) => insertTestReport(database) });
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const renderOneReport = () => renderApp({ prepare: ({ database }) => storeReportRows(database) });
 
 test('a fresh install invites a first weighing', async () => {
   await renderApp();
@@ -31,7 +28,7 @@ test('shows the last five reports that were saved', async () => {
   await renderApp({
     prepare: ({ database }) => {
       for (let savedAt = 1; savedAt <= 6; savedAt += 1) {
-        insertTestReport(database, { registration: `N${savedAt}`, savedAt });
+        storeReportRows(database, { registration: `N${savedAt}`, savedAt });
       }
     },
   });
@@ -64,7 +61,7 @@ test.each([
 test('a row opens its report', async () => {
   const app = await renderOneReport();
 
-  await pressButton('F-GXYZ');
+  await pressControl('F-GXYZ');
 
   expect(app.getPathname()).toBe(`/reports/${app.prepared.report.id}`);
 });
@@ -72,7 +69,7 @@ test('a row opens its report', async () => {
 test('Resume opens the step that the weighing was left on', async () => {
   const app = await renderDrafts({ step: 'scales' });
 
-  await pressButton('Resume F-GXYZ');
+  await pressControl('Resume F-GXYZ');
 
   expect(app.getPathname()).toBe(`/weighing/${app.prepared[0].id}/scales`);
 });
@@ -86,7 +83,7 @@ test('a weighing with no registration is named by its aircraft', async () => {
 test('Discard removes only that weighing, after confirmation', async () => {
   await renderDrafts({ registration: 'F-GXYZ' }, { registration: 'TC-ABC' });
 
-  await pressButton('Discard F-GXYZ');
+  await pressControl('Discard F-GXYZ');
   await userEvent.press(await screen.findByLabelText('Discard'));
   await advanceTime(200);
 

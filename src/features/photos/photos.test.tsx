@@ -1,20 +1,18 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { findWeighing, insertWeighing } from '@/db/repositories/weighings';
+import { findWeighing } from '@/db/repositories/weighings';
 
 import { setAppState } from '../../../dev/testing/app-state';
-import { insertTestTemplate } from '../../../dev/testing/insert-test-report';
+import { pressControl } from '../../../dev/testing/interactions';
+import { storeWeighing } from '../../../dev/testing/store-records';
 import { fakeCamera } from '../../../dev/testing/mocks/expo-camera';
 import { advanceTime, renderApp } from '../../../dev/testing/render-app';
 import { decodeTestImage } from '../../../dev/testing/test-image';
 import { buildCapturedWeighing } from '../../../dev/testing/weighing-builders';
 
-async function pressButtons(...names: string[]) {
-  for (const name of names) {
-    await userEvent.press(screen.getByRole('button', { name }));
-    await advanceTime(500);
-  }
+async function pressControls(...names: string[]) {
+  for (const name of names) await pressControl(name);
 }
 
 async function renderResult(photoCount = 0) {
@@ -27,8 +25,7 @@ async function renderResult(photoCount = 0) {
   const { services, database } = await renderApp({
     url: `/weighing/${weighing.id}/result`,
     prepare: (context) => {
-      insertTestTemplate(context.database, weighing.templateSnapshot);
-      insertWeighing(context.database, weighing);
+      storeWeighing(context.database, weighing);
       for (const { fileUri } of photos) context.services.files.putFile(fileUri, new Uint8Array(1));
     },
   });
@@ -57,7 +54,7 @@ describe('taking a photo', () => {
   ])('stores a picture of %j as a JPEG of %j', async (pictureSize, expectedSize) => {
     fakeCamera.pictureSize = pictureSize;
     const { services, getPhotos } = await renderResult();
-    await pressButtons('Add photo', 'Take photo', 'Use photo');
+    await pressControls('Add photo', 'Take photo', 'Use photo');
     expect(screen.getByText('1 of 3')).toBeOnTheScreen();
     const storedBytes = services.files.readFile(`photos/${getPhotos()[0]!.id}.jpg`);
     expect(decodeTestImage(storedBytes)).toEqual({ format: 'jpeg', ...expectedSize });
@@ -65,14 +62,14 @@ describe('taking a photo', () => {
 
   it('stores nothing for a retaken picture', async () => {
     const { listFiles } = await renderResult();
-    await pressButtons('Add photo', 'Take photo', 'Retake');
+    await pressControls('Add photo', 'Take photo', 'Retake');
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
     expect(listFiles()).toEqual([]);
   });
 
   it('adds one photo for a double tap on Use photo', async () => {
     const { getPhotos } = await renderResult();
-    await pressButtons('Add photo', 'Take photo');
+    await pressControls('Add photo', 'Take photo');
     const button = screen.getByRole('button', { name: 'Use photo' });
     fireEvent.press(button);
     fireEvent.press(button);
@@ -86,7 +83,7 @@ describe('taking a photo', () => {
     fireEvent.press(button);
     fireEvent.press(button);
     await advanceTime(500);
-    await pressButtons('Back');
+    await pressControls('Back');
     expect(screen.getByText('0 of 3')).toBeOnTheScreen();
   });
 
@@ -102,25 +99,25 @@ describe('camera permission', () => {
   it('explains a refusal and returns to the result without a photo', async () => {
     fakeCamera.promptResult = 'denied';
     await renderResult();
-    await pressButtons('Add photo');
+    await pressControls('Add photo');
     expect(screen.getByText(/still save the report without a photo/)).toBeOnTheScreen();
-    await pressButtons('Continue without a photo');
+    await pressControls('Continue without a photo');
     expect(screen.getByRole('button', { name: 'Save report' })).toBeEnabled();
   });
 
   it('asks again while the system allows it', async () => {
     fakeCamera.promptResult = 'denied';
     await renderResult();
-    await pressButtons('Add photo');
+    await pressControls('Add photo');
     fakeCamera.promptResult = 'granted';
-    await pressButtons('Allow camera');
+    await pressControls('Allow camera');
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
   it('opens the system settings, and shows the viewfinder once access is granted there', async () => {
     fakeCamera.permission = 'blocked';
     const { services } = await renderResult();
-    await pressButtons('Add photo', 'Open Settings');
+    await pressControls('Add photo', 'Open Settings');
     expect(services.systemSettingsOpenCount).toBe(1);
     fakeCamera.permission = 'granted';
     act(() => setAppState('active'));
@@ -132,37 +129,37 @@ describe('failures', () => {
   it('offers Retry when the camera does not start', async () => {
     fakeCamera.mountErrorMessage = 'Camera is in use';
     await renderResult();
-    await pressButtons('Add photo');
+    await pressControls('Add photo');
     expect(screen.getByText('The camera did not start')).toBeOnTheScreen();
     fakeCamera.mountErrorMessage = null;
-    await pressButtons('Retry');
+    await pressControls('Retry');
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
   it('reports a capture that resolves without a file', async () => {
     fakeCamera.isWriteFailing = true;
     await renderResult();
-    await pressButtons('Add photo', 'Take photo');
+    await pressControls('Add photo', 'Take photo');
     expect(screen.getByText(/did not work/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
   it('keeps the picture when storage is full, and stores it once there is room', async () => {
     const { services, getPhotos } = await renderResult();
-    await pressButtons('Add photo', 'Take photo');
+    await pressControls('Add photo', 'Take photo');
     services.files.setAvailableBytes(0);
-    await pressButtons('Use photo');
+    await pressControls('Use photo');
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
     services.files.setAvailableBytes();
-    await pressButtons('Use photo');
+    await pressControls('Use photo');
     expect(getPhotos()).toHaveLength(1);
   });
 
   it('leaves no file when the row cannot be written', async () => {
     const { services, listFiles } = await renderResult();
-    await pressButtons('Add photo', 'Take photo');
+    await pressControls('Add photo', 'Take photo');
     services.sqliteClient.execSync('PRAGMA query_only = ON');
-    await pressButtons('Use photo');
+    await pressControls('Use photo');
     expect(screen.getByText(/did not work/)).toBeOnTheScreen();
     expect(listFiles()).toEqual([]);
   });
@@ -171,14 +168,14 @@ describe('failures', () => {
 describe('removing a photo', () => {
   it('deletes its row and its file after confirmation', async () => {
     const { listFiles } = await renderResult(2);
-    await pressButtons('Photo 1', 'Remove photo', 'Remove');
+    await pressControls('Photo 1', 'Remove photo', 'Remove');
     expect(screen.getByText('1 of 3')).toBeOnTheScreen();
     expect(listFiles()).toEqual(['photos/photo-1.jpg']);
   });
 
   it('keeps the photo when the user cancels', async () => {
     const { getPhotos } = await renderResult(1);
-    await pressButtons('Photo 1', 'Remove photo', 'Cancel');
+    await pressControls('Photo 1', 'Remove photo', 'Cancel');
     expect(getPhotos()).toHaveLength(1);
   });
 });

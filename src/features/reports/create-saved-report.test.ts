@@ -1,9 +1,5 @@
-import {
-  buildSavedReport,
-  buildScale,
-  buildSettings,
-  nameScales,
-} from '../../../dev/testing/report-builders';
+import { buildSavedReport, buildSettings } from '../../../dev/testing/report-builders';
+import { buildScale, nameScales } from '../../../dev/testing/scale-builders';
 import { buildCapturedWeighing, buildTemplate } from '../../../dev/testing/weighing-builders';
 
 const template = buildTemplate();

@@ -1,10 +1,7 @@
 import { findReport } from '@/db/repositories/reports';
 
-import {
-  createReportContext,
-  saveTestReport,
-  type TestReportContext,
-} from '../../../dev/testing/save-test-report';
+import { createInstallation } from '../../../dev/testing/installation';
+import { saveTestReport } from '../../../dev/testing/store-records';
 import { deleteReport } from './delete-report';
 import { writeReportCopy } from './write-report-copy';
 
@@ -13,7 +10,7 @@ const logoUri = 'logos/a.png';
 let context: TestReportContext;
 
 beforeEach(async () => {
-  context = await createReportContext();
+  context = await createInstallation();
   context.services.files.putFile(logoUri, Buffer.from('logo'));
 });
 

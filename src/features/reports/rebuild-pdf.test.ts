@@ -2,12 +2,9 @@ import { saveScale } from '@/db/repositories/scales';
 import { saveTemplate } from '@/db/repositories/templates';
 
 import { extractHtmlText } from '../../../dev/testing/extract-html-text';
-import { buildScale, nameScales } from '../../../dev/testing/report-builders';
-import {
-  createReportContext,
-  saveTestReport,
-  type TestReportContext,
-} from '../../../dev/testing/save-test-report';
+import { createInstallation } from '../../../dev/testing/installation';
+import { buildScale, nameScales } from '../../../dev/testing/scale-builders';
+import { saveTestReport } from '../../../dev/testing/store-records';
 import { buildCapturedWeighing } from '../../../dev/testing/weighing-builders';
 import { deleteReport } from './delete-report';
 import { rebuildPdf } from './rebuild-pdf';
@@ -15,7 +12,7 @@ import { rebuildPdf } from './rebuild-pdf';
 let context: TestReportContext;
 
 beforeEach(async () => {
-  context = await createReportContext();
+  context = await createInstallation();
 });
 
 test('writes the PDF at its recorded path and leaves no other file', async () => {

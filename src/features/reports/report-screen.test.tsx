@@ -6,9 +6,9 @@ import type { SavedReport } from '@/domain/report';
 import type { Settings } from '@/domain/settings';
 
 import { extractHtmlText } from '../../../dev/testing/extract-html-text';
-import { insertTestReport } from '../../../dev/testing/insert-test-report';
-import { advanceTime, renderApp } from '../../../dev/testing/render-app';
-import { saveTestReport, type TestReportContext } from '../../../dev/testing/save-test-report';
+import { pressControl } from '../../../dev/testing/interactions';
+import { saveTestReport, storeReportRows } from '../../../dev/testing/store-records';
+import { renderApp } from '../../../dev/testing/render-app';
 import { buildTemplate } from '../../../dev/testing/weighing-builders';
 
 type Prepare = (context: Omit<TestReportContext, 'settings'>) => SavedReport | Promise<SavedReport>;
@@ -17,11 +17,6 @@ const EARLIER_TIME = new Date(2022, 2, 3).getTime();
 
 function openReport(prepare: Prepare = saveTestReport, settings?: Partial<Settings>) {
   return renderApp({ prepare, settings, url: ({ report }) => `/reports/${report.id}` });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(200);
 }
 
 function getViewer() {
@@ -34,7 +29,7 @@ describe('key figures', () => {
     await openReport((context) => saveTestReport(context, { templateSnapshot }));
     expect(screen.getByText('1,000 kg')).toBeOnTheScreen();
 
-    await pressButton('kg · mm');
+    await pressControl('kg · mm');
 
     for (const text of ['2,204.6 lb', '32.28 in', '10.0'])
       expect(screen.getByText(text)).toBeOnTheScreen();
@@ -58,7 +53,7 @@ describe('key figures', () => {
 describe('the issued PDF', () => {
   test('is shared under its name, with no new render', async () => {
     const { services } = await openReport();
-    await pressButton('Share/email');
+    await pressControl('Share/email');
     expect(services.sharedFiles).toMatchObject([
       { name: 'F-GXYZ_2027-001.pdf', mimeType: 'application/pdf' },
     ]);
@@ -67,20 +62,20 @@ describe('the issued PDF', () => {
 
   test('is printed', async () => {
     const { services } = await openReport();
-    await pressButton('Print');
+    await pressControl('Print');
     expect(services.printedFiles).toMatchObject([{ name: 'F-GXYZ_2027-001.pdf' }]);
   });
 
   test('says when printing fails', async () => {
     const { services } = await openReport();
     jest.spyOn(services, 'printPdf').mockRejectedValue(new Error('No print service'));
-    await pressButton('Print');
+    await pressControl('Print');
     expect(screen.getByText('The PDF could not be printed. Try again.')).toBeOnTheScreen();
   });
 
   test('opens on a screen of its own for zooming', async () => {
     const { services, prepared, getPathname } = await openReport();
-    await pressButton('View full screen');
+    await pressControl('View full screen');
     expect(getPathname()).toBe(`/reports/${prepared.report.id}/pdf`);
     expect(screen.getByTestId('pdf-viewer').props.uri).toBe(
       services.files.getUri(prepared.report.pdfUri),
@@ -88,7 +83,7 @@ describe('the issued PDF', () => {
   });
 
   test('is rebuilt when its file is missing', async () => {
-    const { services, prepared } = await openReport(({ database }) => insertTestReport(database));
+    const { services, prepared } = await openReport(({ database }) => storeReportRows(database));
     await screen.findByRole('button', { name: 'View full screen' });
     expect(services.files.listFiles('')).toEqual([prepared.report.pdfUri]);
   });
@@ -96,7 +91,7 @@ describe('the issued PDF', () => {
   test('cannot be shared while it is being rebuilt', async () => {
     await openReport(({ database, services }) => {
       services.renderPdf = () => new Promise(() => {});
-      return insertTestReport(database);
+      return storeReportRows(database);
     });
     expect(screen.getByText('Rebuilding the PDF…')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Share/email' })).toBeDisabled();
@@ -105,12 +100,12 @@ describe('the issued PDF', () => {
   test('names full storage as the cause of a failed rebuild, and retries', async () => {
     const { services } = await openReport((context) => {
       context.services.files.setAvailableBytes(0);
-      return insertTestReport(context.database);
+      return storeReportRows(context.database);
     });
     expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
 
     services.files.setAvailableBytes();
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByRole('button', { name: 'View full screen' })).toBeOnTheScreen();
   });
@@ -118,7 +113,7 @@ describe('the issued PDF', () => {
   test('can be rebuilt when the viewer cannot open it', async () => {
     const { services } = await openReport();
     fireEvent(getViewer(), 'error', new Error('Load failed'));
-    await pressButton('Rebuild PDF');
+    await pressControl('Rebuild PDF');
     expect(services.renderedDocuments).toHaveLength(2);
     expect(getViewer()).toBeOnTheScreen();
   });
@@ -127,10 +122,10 @@ describe('the issued PDF', () => {
 describe('a copy', () => {
   test('is shared in the chosen language and units, marked as a copy', async () => {
     const { services } = await openReport();
-    await pressButton(/Issue a copy/);
+    await pressControl(/Issue a copy/);
     await userEvent.press(screen.getByRole('radio', { name: 'Français' }));
     await userEvent.press(screen.getByRole('radio', { name: 'Imperial' }));
-    await pressButton('Share copy');
+    await pressControl('Share copy');
 
     expect(services.sharedFiles).toMatchObject([{ name: 'F-GXYZ_2027-001_COPIE-FR-LB.pdf' }]);
     expect(extractHtmlText(services.renderedDocuments[1]?.html)).toMatch(/COPIE .* 2 204,6 lb/);
@@ -149,8 +144,8 @@ describe('a copy', () => {
       },
       { signerName: 'Second signer', logoUri: 'logos/new.png' },
     );
-    await pressButton(/Issue a copy/);
-    await pressButton('Print copy');
+    await pressControl(/Issue a copy/);
+    await pressControl('Print copy');
 
     expect(services.printedFiles).toHaveLength(1);
     expect(services.renderedDocuments[1]?.html).toContain('First signer');
@@ -160,8 +155,8 @@ describe('a copy', () => {
   test('is not shared when storage is full', async () => {
     const { services } = await openReport();
     services.files.setAvailableBytes(0);
-    await pressButton(/Issue a copy/);
-    await pressButton('Share copy');
+    await pressControl(/Issue a copy/);
+    await pressControl('Share copy');
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
     expect(services.sharedFiles).toEqual([]);
   });
@@ -176,8 +171,8 @@ describe('related reports', () => {
     });
     expect(screen.getByText('Superseded by No. 2027-001')).toBeOnTheScreen();
 
-    await pressButton('Open 2027-001 of 8 Jan 2027');
-    await pressButton(/Supersedes No. 2022-001/);
+    await pressControl('Open 2027-001 of 8 Jan 2027');
+    await pressControl(/Supersedes No. 2022-001/);
 
     expect(getPathname()).toBe(`/reports/${prepared.report.id}`);
   });
@@ -194,7 +189,7 @@ describe('related reports', () => {
 
   test('flag a number that another report has too', async () => {
     await openReport((context) => {
-      insertTestReport(context.database, { number: '2027-001', registration: 'N123AB' });
+      storeReportRows(context.database, { number: '2027-001', registration: 'N123AB' });
       return saveTestReport(context);
     });
     expect(screen.getByText('Another report has this number')).toBeOnTheScreen();
@@ -203,7 +198,7 @@ describe('related reports', () => {
 
 test('Duplicate starts a draft for the same aircraft', async () => {
   const { database, getPathname } = await openReport();
-  await pressButton(/Duplicate as new weighing/);
+  await pressControl(/Duplicate as new weighing/);
   const drafts = listUnfinishedWeighings(database);
   expect(drafts).toMatchObject([{ state: 'draft', registration: 'F-GXYZ' }]);
   expect(getPathname()).toBe(`/weighing/${drafts[0]?.id}/details`);
@@ -212,8 +207,8 @@ test('Duplicate starts a draft for the same aircraft', async () => {
 describe('Delete', () => {
   test('removes the report and its files after confirmation, and leaves the screen', async () => {
     const { database, services, prepared, getPathname } = await openReport();
-    await pressButton('Delete report');
-    await pressButton('Delete');
+    await pressControl('Delete report');
+    await pressControl('Delete');
     expect(findReport(database, prepared.report.id)).toBeNull();
     expect(services.files.listFiles('')).toEqual([]);
     expect(getPathname()).toBe('/');
@@ -221,8 +216,8 @@ describe('Delete', () => {
 
   test('keeps the report when it is cancelled', async () => {
     const { database, prepared } = await openReport();
-    await pressButton('Delete report');
-    await pressButton('Cancel');
+    await pressControl('Delete report');
+    await pressControl('Cancel');
     expect(findReport(database, prepared.report.id)).toEqual(prepared);
   });
 });

@@ -8,12 +8,8 @@ import { StorageFullError, WeighingChangedError } from '@/domain/errors';
 import { beginEditing } from '@/domain/weighing-transitions';
 
 import { writeCacheFile } from '../../../dev/testing/cache-directory';
-import {
-  createReportContext,
-  insertTestWeighing,
-  saveTestReport,
-  type TestReportContext,
-} from '../../../dev/testing/save-test-report';
+import { createInstallation } from '../../../dev/testing/installation';
+import { saveTestReport, storeCapturedWeighing } from '../../../dev/testing/store-records';
 import { buildCorrection } from '../../../dev/testing/weighing-builders';
 import { deleteReport } from './delete-report';
 import { RENDER_TIMEOUT_MS } from './render-queue';
@@ -22,7 +18,7 @@ import { saveReport } from './save-report';
 let context: TestReportContext;
 
 beforeEach(async () => {
-  context = await createReportContext();
+  context = await createInstallation();
 });
 
 afterEach(() => jest.useRealTimers());
@@ -74,7 +70,7 @@ describe('a successful save', () => {
   });
 
   test('makes one report from a double tap', async () => {
-    const { id } = insertTestWeighing(context);
+    const { id } = storeCapturedWeighing(context);
     const [firstId, secondId] = await Promise.all([
       saveReport(context, id),
       saveReport(context, id),
@@ -127,7 +123,7 @@ describe('a failed save', () => {
   test.each(FAULTS)(
     'leaves the weighing captured and no file when %s',
     async (_title, injectFault) => {
-      const weighing = insertTestWeighing(context);
+      const weighing = storeCapturedWeighing(context);
       injectFault();
       await expect(saveReport(context, weighing.id)).rejects.toThrow();
       expect(findWeighing(context.database, weighing.id)).toEqual(weighing);
@@ -136,7 +132,7 @@ describe('a failed save', () => {
   );
 
   test('removes the PDF when the transaction fails', async () => {
-    const weighing = insertTestWeighing(context);
+    const weighing = storeCapturedWeighing(context);
     context.services.sqliteClient.execSync(
       "CREATE TRIGGER fault BEFORE INSERT ON report_counters BEGIN SELECT RAISE(ABORT, 'fault'); END",
     );
@@ -146,7 +142,7 @@ describe('a failed save', () => {
   });
 
   test('reports full storage, and takes the same number once there is room', async () => {
-    const { id } = insertTestWeighing(context);
+    const { id } = storeCapturedWeighing(context);
     runDuringNextRender(() => context.services.files.setAvailableBytes(4));
     await expect(saveReport(context, id)).rejects.toThrow(StorageFullError);
     expectNothingSaved(id);
@@ -172,7 +168,7 @@ describe('a failed save', () => {
 
   test('saves nothing when the corrections leave no weight', async () => {
     const corrections = [buildCorrection({ amount: { type: 'weight', weight: 1000 } })];
-    const { id } = insertTestWeighing(context, { corrections });
+    const { id } = storeCapturedWeighing(context, { corrections });
     await expect(saveReport(context, id)).rejects.toThrow('leave no weight');
     expectNothingSaved(id);
   });
@@ -192,7 +188,7 @@ describe('a failed save', () => {
   ];
 
   test.each(CHANGES)('stores nothing when %s during the render', async (_title, applyChange) => {
-    const { id } = insertTestWeighing(context);
+    const { id } = storeCapturedWeighing(context);
     runDuringNextRender(() => applyChange(id));
     await expect(saveReport(context, id)).rejects.toThrow(WeighingChangedError);
     expectNothingSaved(id);

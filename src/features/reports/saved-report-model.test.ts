@@ -25,16 +25,12 @@ import { setLogo } from '@/features/settings/logo';
 import { discardWeighing } from '@/features/weighing/discard-weighing';
 import { useSettings } from '@/store/settings';
 
-import {
-  addPhotoRow,
-  createInstallation,
-  encodeText,
-  exportBackup,
-  importBackup,
-  restartInstallation,
-} from '../../../dev/testing/installation';
-import { buildScale, buildSettings } from '../../../dev/testing/report-builders';
-import { buildTemplate } from '../../../dev/testing/weighing-builders';
+import { encodeText } from '../../../dev/testing/encode-text';
+import { createInstallation, restartInstallation } from '../../../dev/testing/installation';
+import { buildSettings } from '../../../dev/testing/report-builders';
+import { buildScale } from '../../../dev/testing/scale-builders';
+import { exportBackup, importBackup } from '../../../dev/testing/transfer-backup';
+import { addPhotoRow, buildTemplate } from '../../../dev/testing/weighing-builders';
 import { deleteReport } from './delete-report';
 import { buildReportHtml } from './pdf/build-report-html';
 import { saveReport } from './save-report';
@@ -95,7 +91,7 @@ function captureDraft(model, app, index, weights) {
   );
 }
 
-function storeTemplate(app, id, arms, unitSystem = 'metric') {
+function saveUserTemplate(app, id, arms, unitSystem = 'metric') {
   const overrides = {
     id,
     model: id,
@@ -111,7 +107,7 @@ const startWeighing = defineCommand(
   'startWeighing',
   [templateIds, names, indexes],
   (model, app, id, registration, day) => {
-    if (findTemplate(app.database, id) === null) storeTemplate(app, id, [100, 900, 900]);
+    if (findTemplate(app.database, id) === null) saveUserTemplate(app, id, [100, 900, 900]);
     const weighing = createWeighing(findTemplate(app.database, id), getWeighingContext(app, day));
     addDraft(model, app, { ...weighing, registration });
   },
@@ -138,7 +134,7 @@ const COMMANDS = [
   defineCommand(
     'editTemplate',
     [templateIds, triples(-500, 1500), fc.constantFrom('metric', 'imperial')],
-    (_model, app, ...values) => storeTemplate(app, ...values),
+    (_model, app, ...values) => saveUserTemplate(app, ...values),
   ),
   defineCommand('deleteOrHideTemplate', [templateIds], (_model, { database }, id) =>
     isTemplateUsed(database, id)

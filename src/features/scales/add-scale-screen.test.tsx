@@ -4,8 +4,9 @@ import { listScales, saveScale } from '@/db/repositories/scales';
 import type { Scale } from '@/domain/scale';
 
 import { createFakeScale, type FakeScale } from '../../../dev/fake-scales';
+import { pressControl } from '../../../dev/testing/interactions';
 import { advanceTime, renderApp } from '../../../dev/testing/render-app';
-import { buildRememberedScale } from '../../../dev/testing/scales/scale-builders';
+import { buildRememberedScale } from '../../../dev/testing/scale-builders';
 
 const HOST_LABEL = 'IP address or host name';
 
@@ -28,11 +29,6 @@ async function connectTo(host = '192.0.2.11', port = '10001') {
   await userEvent.press(screen.getByRole('button', { name: 'Connect' }));
 }
 
-async function keepScale() {
-  await userEvent.press(getKeepButton());
-  await advanceTime(0);
-}
-
 test('shows a streaming scale’s weight before anything is stored', async () => {
   const { database } = await renderAddScale({ protocol: 'stGs' });
   expect(getKeepButton()).toBeDisabled();
@@ -45,7 +41,7 @@ test('shows a streaming scale’s weight before anything is stored', async () =>
 test('keeping a scale stores it and opens its details', async () => {
   const { database } = await renderAddScale({ protocol: 'stGs' });
   await connectTo();
-  await keepScale();
+  await pressControl('Keep this scale');
   expect(listScales(database)).toMatchObject([{ id: '192.0.2.11:10001', lastPort: 10001 }]);
   expect(screen.getByLabelText('Serial number')).toBeOnTheScreen();
 });
@@ -65,7 +61,7 @@ test('keeps a polled scale with the protocol that the user picked', async () => 
   await connectTo();
   await advanceTime(2000);
   await userEvent.press(screen.getByRole('radio', { name: /MT-SICS/ }));
-  await keepScale();
+  await pressControl('Keep this scale');
   expect(listScales(database)).toMatchObject([{ protocol: 'mtSics' }]);
 });
 
@@ -100,7 +96,7 @@ test('a remembered scale at a new address keeps its name and calibration', async
   const remembered = buildRememberedScale(0, { ...details, lastHost: '192.0.2.50' });
   const { database } = await renderAddScale({ isAnnounced: true }, [remembered]);
   await connectTo();
-  await keepScale();
+  await pressControl('Keep this scale');
   expect(listScales(database)).toMatchObject([{ ...details, lastHost: '192.0.2.11' }]);
 });
 

@@ -3,9 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listScales, saveScale } from '@/db/repositories/scales';
 import type { Scale } from '@/domain/scale';
 
-import { fillField, pressControl } from '../../../dev/testing/interactions';
+import { fillField, getButton, pressControl } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/render-app';
-import { buildRememberedScale } from '../../../dev/testing/scales/scale-builders';
+import { buildRememberedScale } from '../../../dev/testing/scale-builders';
 
 function renderScaleList(scales: Scale[] = [buildRememberedScale(0)], url = '/settings/scales') {
   return renderApp({
@@ -13,8 +13,6 @@ function renderScaleList(scales: Scale[] = [buildRememberedScale(0)], url = '/se
     prepare: ({ database }) => scales.forEach((scale) => saveScale(database, scale)),
   });
 }
-
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
 test('opens from Settings, with an empty state', async () => {
   await renderScaleList([], '/settings');

@@ -1,19 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { reports } from '@/db/schema';
 import { useSettings } from '@/store/settings';
 
-import { insertTestReport } from '../../../dev/testing/insert-test-report';
-import { advanceTime, renderApp } from '../../../dev/testing/render-app';
+import { pressControl } from '../../../dev/testing/interactions';
+import { storeReportRows } from '../../../dev/testing/store-records';
+import { renderApp } from '../../../dev/testing/render-app';
 import { decodeTestImage, encodeTestImage } from '../../../dev/testing/test-image';
 
 const OLD_LOGO = 'logos/old.png';
 const WIDE_IMAGE = encodeTestImage({ format: 'jpeg', width: 3000, height: 1000 });
-
-async function pressButton(name: string) {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
-}
 
 async function renderWithLogo(pickedBytes?: Uint8Array) {
   const app = await renderApp({
@@ -27,7 +23,7 @@ async function renderWithLogo(pickedBytes?: Uint8Array) {
 
 it('stores a picked image as a bounded PNG under a new name, and deletes the old one', async () => {
   const { services, listLogos } = await renderWithLogo(WIDE_IMAGE);
-  await pressButton('Change logo');
+  await pressControl('Change logo');
   const logoUri = useSettings.getState().logoUri!;
   expect(listLogos()).toEqual([logoUri]);
   const storedImage = decodeTestImage(services.files.readFile(logoUri));
@@ -36,16 +32,16 @@ it('stores a picked image as a bounded PNG under a new name, and deletes the old
 
 it('keeps the old file while a saved report refers to it', async () => {
   const { database, listLogos } = await renderWithLogo(WIDE_IMAGE);
-  insertTestReport(database);
+  storeReportRows(database);
   database.update(reports).set({ logoUri: OLD_LOGO }).run();
-  await pressButton('Change logo');
+  await pressControl('Change logo');
   expect(listLogos()).toEqual(expect.arrayContaining([OLD_LOGO, useSettings.getState().logoUri]));
   expect(listLogos()).toHaveLength(2);
 });
 
 it('changes nothing when the picker is cancelled', async () => {
   await renderWithLogo();
-  await pressButton('Change logo');
+  await pressControl('Change logo');
   expect(useSettings.getState().logoUri).toBe(OLD_LOGO);
   expect(screen.queryByRole('alert')).toBeNull();
 });
@@ -55,7 +51,7 @@ it.each([
   ['is over 20 MB', 21 * 1024 * 1024, /Choose an image under 20 MB/],
 ])('keeps the logo and names the cause when the file %s', async (_, byteCount, message) => {
   const { listLogos } = await renderWithLogo(new Uint8Array(byteCount));
-  await pressButton('Change logo');
+  await pressControl('Change logo');
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(listLogos()).toEqual([OLD_LOGO]);
 });
@@ -63,7 +59,7 @@ it.each([
 it('keeps the logo when storage is full', async () => {
   const { services } = await renderWithLogo(WIDE_IMAGE);
   services.files.setAvailableBytes(0);
-  await pressButton('Change logo');
+  await pressControl('Change logo');
   expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
   expect(useSettings.getState().logoUri).toBe(OLD_LOGO);
 });
@@ -71,14 +67,14 @@ it('keeps the logo when storage is full', async () => {
 it('leaves no new file when the setting cannot be stored', async () => {
   const { services, listLogos } = await renderWithLogo(WIDE_IMAGE);
   jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('I/O error'));
-  await pressButton('Change logo');
+  await pressControl('Change logo');
   expect(listLogos()).toEqual([OLD_LOGO]);
 });
 
 it('removes the logo and its file after confirmation', async () => {
   const { listLogos } = await renderWithLogo();
-  await pressButton('Remove logo');
-  await pressButton('Remove');
+  await pressControl('Remove logo');
+  await pressControl('Remove');
   expect(screen.getByRole('button', { name: 'Choose logo' })).toBeOnTheScreen();
   expect(listLogos()).toEqual([]);
 });

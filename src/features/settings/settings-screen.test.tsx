@@ -3,15 +3,11 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useSettings } from '@/store/settings';
 import { palettes } from '@/theme';
 
-import { advanceTime, renderApp } from '../../../dev/testing/render-app';
+import { fillField } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/render-app';
 
 const renderSettings = () => renderApp({ url: '/settings' });
 const selectOption = (name: string) => userEvent.press(screen.getByRole('radio', { name }));
-
-async function setText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(0);
-}
 
 it('updates the example as the units and the decimal places change', async () => {
   await renderSettings();
@@ -41,7 +37,7 @@ it('keeps choices and text after a restart', async () => {
   const app = await renderSettings();
   await selectOption('4 s');
   await selectOption('US Letter');
-  await setText('Company name', ' A & B "Air" ');
+  await fillField('Company name', ' A & B "Air" ');
   await app.restart('/settings');
   expect(screen.getByRole('radio', { name: '4 s' })).toBeChecked();
   expect(screen.getByRole('radio', { name: 'US Letter' })).toBeChecked();
@@ -50,13 +46,13 @@ it('keeps choices and text after a restart', async () => {
 
 it('keeps a trailing space while the user types', async () => {
   await renderSettings();
-  await setText('Company name', 'Air ');
+  await fillField('Company name', 'Air ');
   expect(screen.getByLabelText('Company name')).toHaveDisplayValue('Air ');
 });
 
 it('refuses an overlong name at its field and keeps the text', async () => {
   await renderSettings();
-  await setText('Company name', 'x'.repeat(121));
+  await fillField('Company name', 'x'.repeat(121));
   fireEvent(screen.getByLabelText('Company name'), 'blur');
   expect(screen.getByText('Too long: use at most 120 characters.')).toBeOnTheScreen();
   expect(useSettings.getState().companyName).toBe('');
@@ -73,7 +69,7 @@ it('reverts a choice that cannot be stored, and says so', async () => {
 it('keeps text that cannot be stored, with the error at its field', async () => {
   const { services } = await renderSettings();
   jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('I/O error'));
-  await setText('Licence number', 'FR.66.0000');
+  await fillField('Licence number', 'FR.66.0000');
   fireEvent(screen.getByLabelText('Licence number'), 'blur');
   expect(screen.getByLabelText('Licence number')).toHaveDisplayValue('FR.66.0000');
   expect(screen.getByText(/did not work/)).toBeOnTheScreen();

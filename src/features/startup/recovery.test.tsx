@@ -2,8 +2,10 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createTestDatabase } from '../../../dev/testing/create-test-database';
 import { createTestServices } from '../../../dev/testing/create-test-services';
-import { encodeText, snapshotStorage, storeReport } from '../../../dev/testing/installation';
+import { encodeText } from '../../../dev/testing/encode-text';
 import { advanceTime, renderApp, startApp } from '../../../dev/testing/render-app';
+import { snapshotStorage } from '../../../dev/testing/snapshot-storage';
+import { storeReport } from '../../../dev/testing/store-records';
 
 async function shareReportPdf(services) {
   await userEvent.press(

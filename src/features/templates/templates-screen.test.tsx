@@ -1,9 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { insertTestReport, insertTestTemplate } from '../../../dev/testing/insert-test-report';
+import { storeReportRows, storeTemplate, storeWeighing } from '../../../dev/testing/store-records';
 import { fillField, pressControl } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/render-app';
-import { storeWeighing } from '../../../dev/testing/report-builders';
 import { buildDraft, buildTemplate } from '../../../dev/testing/weighing-builders';
 
 import { listBrands } from '@/db/repositories/brands';
@@ -11,11 +10,11 @@ import { findTemplate } from '@/db/repositories/templates';
 
 const template = buildTemplate({ brandName: 'Aéro Club' });
 
-function search(query) {
+function typeQuery(query) {
   fireEvent.changeText(screen.getByRole('searchbox'), query);
 }
 
-function renderList(prepare = ({ database }) => insertTestTemplate(database, template)) {
+function renderList(prepare = ({ database }) => storeTemplate(database, template)) {
   return renderApp({ url: '/templates', prepare });
 }
 
@@ -36,14 +35,14 @@ describe('the list', () => {
 
   test('search ignores case and accents', async () => {
     await renderList();
-    search('AERO club');
+    typeQuery('AERO club');
     expect(screen.getByText('T-100')).toBeOnTheScreen();
     expect(screen.queryByText('212 Solo')).toBeNull();
   });
 
   test('a search with no match offers a new template', async () => {
     const app = await renderList();
-    search('%');
+    typeQuery('%');
     expect(screen.getByText('No template matches')).toBeOnTheScreen();
     await userEvent.press(screen.getAllByRole('button', { name: 'New template' }).at(-1));
     expect(app.getPathname()).toBe('/templates/new');
@@ -70,7 +69,7 @@ describe('deleting and hiding', () => {
   });
 
   test.each([
-    ['a report', ({ database }) => insertTestReport(database, { template })],
+    ['a report', ({ database }) => storeReportRows(database, { template })],
     ['a draft', ({ database }) => storeWeighing(database, buildDraft(template))],
   ])('a template that %s uses is hidden instead of deleted', async (_title, prepare) => {
     const { database } = await renderList(prepare);
@@ -83,9 +82,7 @@ describe('deleting and hiding', () => {
   });
 
   test('restoring the last hidden template returns to the available ones', async () => {
-    await renderList(({ database }) =>
-      insertTestTemplate(database, { ...template, isHidden: true }),
-    );
+    await renderList(({ database }) => storeTemplate(database, { ...template, isHidden: true }));
     await pressControl('Hidden (1)', 'radio');
     await pressControl('Restore T-100');
     expect(screen.getByRole('button', { name: 'Actions for T-100' })).toBeOnTheScreen();
@@ -123,9 +120,7 @@ describe('brands', () => {
   });
 
   test('a brand with only a hidden template cannot be deleted', async () => {
-    await renderList(({ database }) =>
-      insertTestTemplate(database, { ...template, isHidden: true }),
-    );
+    await renderList(({ database }) => storeTemplate(database, { ...template, isHidden: true }));
     await pressControl('Actions for Aéro Club');
     expect(screen.getByRole('button', { name: 'Delete brand' })).toBeDisabled();
   });

@@ -6,7 +6,7 @@ import { StorageFullError } from '@/domain/errors';
 import { insertSampleData } from '../../../../dev/sample-data/insert-sample-data';
 import { createTestDatabase } from '../../../../dev/testing/create-test-database';
 import { createTestServices } from '../../../../dev/testing/create-test-services';
-import { insertTestReport } from '../../../../dev/testing/insert-test-report';
+import { storeReportRows } from '../../../../dev/testing/store-records';
 import { buildTemplate } from '../../../../dev/testing/weighing-builders';
 import { writeHistoryCsv } from './write-history-csv';
 
@@ -32,14 +32,14 @@ async function exportRows(settings = {}, delimiter = ',') {
 }
 
 test('starts with a byte order mark', async () => {
-  insertTestReport(database);
+  storeReportRows(database);
 
   expect(await exportText()).toMatch(/^\uFEFFReport,Date,Time,Registration,/);
 });
 
 test('a row has the report’s figures in the units of Settings', async () => {
   const template = buildTemplate({ lemac: 700, macLength: 1200, fwdLimit: 850, aftLimit: 1000 });
-  insertTestReport(database, { template, number: '2027-003' });
+  storeReportRows(database, { template, number: '2027-003' });
 
   expect(await exportRows({ unitSystem: 'imperial' })).toMatchObject([
     {
@@ -66,7 +66,7 @@ test.each([
   'in %s, cells are split by "%s" and figures are plain numbers',
   async (language, delimiter, weightTitle, expectedWeight, expectedCg) => {
     const template = buildTemplate({}, [-1200, -1200, -1200]);
-    insertTestReport(database, { template, grossWeights: [246.5, 400, 400] });
+    storeReportRows(database, { template, grossWeights: [246.5, 400, 400] });
 
     const [row] = await exportRows({ language, decimals: 2 }, delimiter);
 
@@ -77,7 +77,7 @@ test.each([
 test.each(['=1+1', '+33 1', '-5', '@SUM(A1)', '\t=1', '=1\n2', '0042', '12-05', '1E5', '50%'])(
   'marks %j as text',
   async (remarks) => {
-    insertTestReport(database, { remarks });
+    storeReportRows(database, { remarks });
 
     expect((await exportRows())[0].Remarks).toBe(`'${remarks}`);
   },
@@ -92,7 +92,7 @@ test.each([
   '28-7916123',
   '1234',
 ])('keeps %j as typed', async (remarks) => {
-  insertTestReport(database, { remarks });
+  storeReportRows(database, { remarks });
 
   expect((await exportRows())[0].Remarks).toBe(remarks);
 });
@@ -115,7 +115,7 @@ test('reports its progress before each batch', async () => {
 });
 
 test('a failed write leaves no file', async () => {
-  insertTestReport(database);
+  storeReportRows(database);
   services.files.failWrite(2);
 
   await expect(exportText()).rejects.toThrow('Unable to write');
@@ -123,7 +123,7 @@ test('a failed write leaves no file', async () => {
 });
 
 test('a full disk is named as the cause', async () => {
-  insertTestReport(database);
+  storeReportRows(database);
   services.files.setAvailableBytes(0);
 
   await expect(exportText()).rejects.toThrow(StorageFullError);

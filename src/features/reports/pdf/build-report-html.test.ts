@@ -4,10 +4,12 @@ import type { Weighing } from '@/domain/weighing';
 
 import { buildCessnaReport } from '../../../../dev/pdf-cases/sample-reports';
 import { extractHtmlText } from '../../../../dev/testing/extract-html-text';
-import { buildSavedReport, buildScale } from '../../../../dev/testing/report-builders';
+import { buildSavedReport } from '../../../../dev/testing/report-builders';
+import { buildScale } from '../../../../dev/testing/scale-builders';
 import {
   buildCapturedWeighing,
   buildCorrection,
+  buildFaaExampleWeighing,
   buildTemplate,
 } from '../../../../dev/testing/weighing-builders';
 import { buildReportHtml } from './build-report-html';
@@ -82,28 +84,7 @@ describe('a full report', () => {
   });
 
   test('prints the FAA handbook’s example', () => {
-    const template = buildTemplate({ unitSystem: 'imperial' }, [-30, 70, 70]);
-    const captured = buildCapturedWeighing(template, [225, 650, 640], {
-      fuelState: 'full',
-      corrections: [
-        buildCorrection({
-          kind: 'usableFuel',
-          arm: 95,
-          amount: { type: 'volume', volume: 30, density: 5.9 },
-        }),
-        buildCorrection({
-          action: 'add',
-          label: 'Radio',
-          arm: 98,
-          amount: { type: 'weight', weight: 6 },
-        }),
-      ],
-    });
-    const readings = captured.readings.map((reading, index) => ({
-      ...reading,
-      tare: index === 0 ? 2.5 : 5,
-    }));
-    expect(getText(buildSavedReport({ ...captured, readings }))).toMatch(
+    expect(getText(buildSavedReport(buildFaaExampleWeighing()))).toMatch(
       /As weighed 1,502\.5 55\.19 .* Empty weight 1,331\.5 50\.09 /,
     );
   });

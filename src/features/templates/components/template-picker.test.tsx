@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { insertTestTemplate } from '../../../../dev/testing/insert-test-report';
+import { storeTemplate } from '../../../../dev/testing/store-records';
 import { fillField, pressControl } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/render-app';
 import { buildTemplate } from '../../../../dev/testing/weighing-builders';
@@ -8,7 +8,7 @@ import { buildTemplate } from '../../../../dev/testing/weighing-builders';
 async function searchPicker(query) {
   const app = await renderApp({
     url: '/weighing/new',
-    prepare: ({ database }) => insertTestTemplate(database, buildTemplate({ isHidden: true })),
+    prepare: ({ database }) => storeTemplate(database, buildTemplate({ isHidden: true })),
   });
   await pressControl('Template');
   fireEvent.changeText(screen.getByRole('searchbox'), query);

@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { insertTestTemplate } from '../../../../dev/testing/insert-test-report';
+import { storeTemplate, storeWeighing } from '../../../../dev/testing/store-records';
 import { fillField, pressControl } from '../../../../dev/testing/interactions';
 import { advanceTime, renderApp } from '../../../../dev/testing/render-app';
-import { storeWeighing } from '../../../../dev/testing/report-builders';
 import { buildDraft, buildTemplate } from '../../../../dev/testing/weighing-builders';
 
 import { findTemplate, listTemplateSummaries } from '@/db/repositories/templates';
@@ -17,7 +16,7 @@ const listValues = (label) => screen.getAllByLabelText(label).map(({ props }) =>
 async function renderEditor() {
   const app = await renderApp({
     url: `/templates/${template.id}`,
-    prepare: ({ database }) => insertTestTemplate(database, template),
+    prepare: ({ database }) => storeTemplate(database, template),
   });
   return { ...app, readTemplate: () => findTemplate(app.database, template.id) };
 }

@@ -20,18 +20,18 @@ const template = buildTemplate(
   [-6.8, 58.2, 58.2],
 );
 
-const open = (route, overrides) =>
+const openCaptured = (route, overrides) =>
   openWeighing(buildCapturedWeighing(template, [512, 731.5, 733], overrides), { route });
 
 describe('proposals on Result', () => {
   it('leave full tanks "As weighed", with no useful load, until one is applied', async () => {
-    await open('result', { fuelState: 'full' });
+    await openCaptured('result', { fuelState: 'full' });
     expect(screen.getByText('AS WEIGHED')).toBeOnTheScreen();
     expect(screen.queryByText('USEFUL LOAD')).not.toBeOnTheScreen();
   });
 
   it('give the empty weight and useful load once the fuel type is chosen', async () => {
-    await open('result', { fuelState: 'full' });
+    await openCaptured('result', { fuelState: 'full' });
     await pressControl('Avgas');
     expect(screen.getByText('EMPTY WEIGHT')).toBeOnTheScreen();
     for (const figure of ['1,658.5 lb', '40.09 in', '891.5 lb'])
@@ -39,13 +39,13 @@ describe('proposals on Result', () => {
   });
 
   it('add the unusable fuel to drained tanks', async () => {
-    await open('result', { fuelState: 'drained' });
+    await openCaptured('result', { fuelState: 'drained' });
     await pressControl('Add it');
     expect(screen.getByText('1,994.5 lb')).toBeOnTheScreen();
   });
 
   it('leave the volume of partial fuel blank', async () => {
-    await open('result', { fuelState: 'partial' });
+    await openCaptured('result', { fuelState: 'partial' });
     await pressControl('Enter the figures');
     expect(screen.getByLabelText('Volume')).toHaveDisplayValue('');
     expect(screen.getByLabelText('Arm')).toHaveDisplayValue('48');
@@ -54,7 +54,7 @@ describe('proposals on Result', () => {
 
 describe('the list', () => {
   it('names a fuel removal that a changed fuel state leaves over', async () => {
-    await open('corrections', {
+    await openCaptured('corrections', {
       fuelState: 'full',
       corrections: [buildCorrection({ kind: 'usableFuel' })],
     });
@@ -72,7 +72,7 @@ describe('the list', () => {
   ])('does not carry the fuel removal of state %p over to %p', async (fuelState, label) => {
     const item = buildCorrection({ label: 'Tow bar' });
     const corrections = [buildCorrection({ kind: 'usableFuel' }), item];
-    const app = await open('corrections', { fuelState, corrections });
+    const app = await openCaptured('corrections', { fuelState, corrections });
     const [fuelChip] = screen.getAllByRole('radio', { name: label });
     fireEvent.press(fuelChip);
     await pressDialogButton('Delete');
@@ -82,26 +82,30 @@ describe('the list', () => {
 
   it('keeps the fuel state and its removal when the user cancels the change', async () => {
     const stored = { fuelState: 'full', corrections: [buildCorrection({ kind: 'usableFuel' })] };
-    const app = await open('corrections', stored);
+    const app = await openCaptured('corrections', stored);
     await pressControl('Partial', 'radio');
     await pressDialogButton('Cancel');
     expect(app.getStored()).toMatchObject(stored);
   });
 
   it('keeps a fuel removal that was entered before the fuel state was set', async () => {
-    await open('corrections', { corrections: [buildCorrection({ kind: 'usableFuel' })] });
+    await openCaptured('corrections', { corrections: [buildCorrection({ kind: 'usableFuel' })] });
     await pressControl('Partial', 'radio');
     expect(screen.getByText('EMPTY WEIGHT')).toBeOnTheScreen();
   });
 
   it('takes no more than 30 corrections', async () => {
-    await open('corrections', { corrections: Array.from({ length: 30 }, () => buildCorrection()) });
+    await openCaptured('corrections', {
+      corrections: Array.from({ length: 30 }, () => buildCorrection()),
+    });
     expect(screen.getByRole('button', { name: 'Add a correction' })).toBeDisabled();
     expect(screen.getByText('A weighing holds at most 30 corrections.')).toBeOnTheScreen();
   });
 
   it('deletes a correction after confirmation', async () => {
-    const app = await open('corrections', { corrections: [buildCorrection({ label: 'Tow bar' })] });
+    const app = await openCaptured('corrections', {
+      corrections: [buildCorrection({ label: 'Tow bar' })],
+    });
     await pressControl(/Removed: Tow bar/);
     await pressControl('Delete');
     await pressDialogButton('Delete');
@@ -118,7 +122,7 @@ describe('the form', () => {
   }
 
   it('stores an item', async () => {
-    const app = await open('correction');
+    const app = await openCaptured('correction');
     await pressControl('Add', 'radio');
     await saveItem('6');
     expect(app.getStored().corrections).toMatchObject([
@@ -131,20 +135,20 @@ describe('the form', () => {
     ['-6', 'Enter more than 0. Remove or Add sets the sign.'],
     ['', 'This is required.'],
   ])('refuses to remove %p and stores nothing', async (weight, message) => {
-    const app = await open('correction');
+    const app = await openCaptured('correction');
     await saveItem(weight);
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(app.getStored().corrections).toEqual([]);
   });
 
   it('has no default fuel type', async () => {
-    await open('correction?kind=usableFuel', { fuelState: 'full' });
+    await openCaptured('correction?kind=usableFuel', { fuelState: 'full' });
     await pressControl('Save');
     expect(screen.getByText('Choose the fuel type.')).toBeOnTheScreen();
   });
 
   it('stores an edited density', async () => {
-    const app = await open('correction?kind=usableFuel', { fuelState: 'full' });
+    const app = await openCaptured('correction?kind=usableFuel', { fuelState: 'full' });
     await pressControl('Avgas', 'radio');
     await fillField('Density', '5.9');
     await pressControl('Save');
@@ -156,7 +160,7 @@ describe('the form', () => {
   });
 
   it('refuses a density typed in the other units', async () => {
-    await open('correction?kind=usableFuel', { fuelState: 'full' });
+    await openCaptured('correction?kind=usableFuel', { fuelState: 'full' });
     await pressControl('Avgas', 'radio');
     await fillField('Density', '0.72');
     await pressControl('Save');
@@ -166,14 +170,14 @@ describe('the form', () => {
   });
 
   it('does not carry a fuel density over to oil', async () => {
-    await open('correction?kind=usableFuel', { fuelState: 'full' });
+    await openCaptured('correction?kind=usableFuel', { fuelState: 'full' });
     await pressControl('Avgas', 'radio');
     await pressControl('Oil', 'radio');
     expect(screen.getByLabelText('Density')).toHaveDisplayValue('7.5');
   });
 
   it('asks before typed text is lost', async () => {
-    await open('correction');
+    await openCaptured('correction');
     await fillField('Description', 'Tow bar');
     await pressControl('Back');
     expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();

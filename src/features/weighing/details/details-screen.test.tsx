@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { findWeighing, listUnfinishedWeighings } from '@/db/repositories/weighings';
 
-import { insertTestReport } from '../../../../dev/testing/insert-test-report';
+import { storeReportRows } from '../../../../dev/testing/store-records';
 import { fillField, pressControl } from '../../../../dev/testing/interactions';
 import { openWeighing } from '../../../../dev/testing/open-weighing';
 import { advanceTime, renderApp } from '../../../../dev/testing/render-app';
@@ -20,12 +20,12 @@ describe('a new weighing', () => {
   async function openWithKnownAircraft() {
     const app = await renderApp({
       prepare: ({ database }) => {
-        insertTestReport(database, {
+        storeReportRows(database, {
           registration: 'F-GXYZ',
           serial: '2210',
           operator: 'Aero club',
         });
-        insertTestReport(database, { registration: 'TC-ABC' });
+        storeReportRows(database, { registration: 'TC-ABC' });
       },
     });
     await pressControl('New weighing');

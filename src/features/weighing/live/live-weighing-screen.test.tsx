@@ -5,10 +5,15 @@ import { saveScale } from '@/db/repositories/scales';
 import { assignScale } from '@/domain/weighing-transitions';
 
 import { LARGE_NOISE_RATIO } from '../../../../dev/fake-scales';
-import { fillField, pressControl, pressDialogButton } from '../../../../dev/testing/interactions';
+import {
+  fillField,
+  getButton,
+  pressControl,
+  pressDialogButton,
+} from '../../../../dev/testing/interactions';
 import { openWeighing } from '../../../../dev/testing/open-weighing';
 import { advanceTime } from '../../../../dev/testing/render-app';
-import { buildScale } from '../../../../dev/testing/report-builders';
+import { buildScale } from '../../../../dev/testing/scale-builders';
 import { buildDraft, buildTemplate } from '../../../../dev/testing/weighing-builders';
 
 const SCALE_IDS = ['24-0117', '24-0118', '24-0119'];
@@ -39,7 +44,6 @@ async function chooseZeroTare(action) {
 
 const getNoseTile = () => screen.getByTestId('tile-Nose wheel');
 const getTotals = () => screen.getByTestId('running-totals');
-const getCaptureButton = () => screen.getByRole('button', { name: 'Capture' });
 
 describe('live values', () => {
   it('shows the running total and CG', async () => {
@@ -62,7 +66,7 @@ describe('live values', () => {
 
   it('disables Capture and says why while a scale is unstable', async () => {
     await changeNoseScale(await openOnScales(), { noiseRatio: LARGE_NOISE_RATIO });
-    expect(getCaptureButton()).toBeDisabled();
+    expect(getButton('Capture')).toBeDisabled();
     expect(screen.getByText('Nose wheel: waiting for a stable weight…')).toBeOnTheScreen();
   });
 
@@ -82,7 +86,7 @@ describe.each([
     expect(within(getNoseTile()).getByText(status)).toBeOnTheScreen();
     expect(getNoseTile()).not.toHaveTextContent(/512/);
     expect(getTotals()).not.toHaveTextContent(/lb/);
-    expect(getCaptureButton()).toBeDisabled();
+    expect(getButton('Capture')).toBeDisabled();
   });
 });
 
@@ -99,7 +103,7 @@ describe('a lost scale', () => {
     await changeNoseScale(app, { isRunning: false });
     await pressControl('Reconnect, Nose wheel');
     await changeNoseScale(app, { isRunning: true });
-    expect(getCaptureButton()).toBeEnabled();
+    expect(getButton('Capture')).toBeEnabled();
   });
 
   it('can be replaced by a typed weight', async () => {

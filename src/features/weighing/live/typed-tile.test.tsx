@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { fillField, pressControl } from '../../../../dev/testing/interactions';
+import { fillField, getButton, pressControl } from '../../../../dev/testing/interactions';
 import { openWeighing } from '../../../../dev/testing/open-weighing';
 import { advanceTime } from '../../../../dev/testing/render-app';
 import { buildDraft, buildTemplate } from '../../../../dev/testing/weighing-builders';
@@ -18,11 +18,10 @@ function openTyped(nose = {}) {
 }
 
 const NOSE_FIELD = 'Nose wheel weight';
-const getCaptureButton = () => screen.getByRole('button', { name: 'Capture' });
 
 it('treats a blank weight as missing, not as 0', async () => {
   await openTyped();
-  expect(getCaptureButton()).toBeDisabled();
+  expect(getButton('Capture')).toBeDisabled();
   expect(screen.getByText('Nose wheel: type the weight.')).toBeOnTheScreen();
 });
 
@@ -43,13 +42,13 @@ it.each([
   await fillField(NOSE_FIELD, text);
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText(NOSE_FIELD)).toHaveDisplayValue(text);
-  expect(getCaptureButton()).toBeDisabled();
+  expect(getButton('Capture')).toBeDisabled();
 });
 
 it('does not keep the last good weight behind unreadable text', async () => {
   await openTyped({ gross: 200 });
   await fillField(NOSE_FIELD, '200x');
-  expect(getCaptureButton()).toBeDisabled();
+  expect(getButton('Capture')).toBeDisabled();
 });
 
 it('refuses a total of 0', async () => {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { saveTemplate } from '@/db/repositories/templates';
 
-import { insertTestReport } from '../../../../dev/testing/insert-test-report';
+import { storeReportRows } from '../../../../dev/testing/store-records';
 import { fillField, pressControl, pressDialogButton } from '../../../../dev/testing/interactions';
 import { openWeighing } from '../../../../dev/testing/open-weighing';
 import { renderApp } from '../../../../dev/testing/render-app';
@@ -123,7 +123,7 @@ describe('the previous report', () => {
       performedAt: 1e12,
     };
     return openWeighing(buildCapturedWeighing(template), {
-      prepare: (database) => insertTestReport(database, previous),
+      prepare: (database) => storeReportRows(database, previous),
     });
   }
 
@@ -178,7 +178,7 @@ it('says that a discarded weighing is gone', async () => {
 
 it('does not reopen a saved weighing', async () => {
   await renderApp({
-    prepare: ({ database }) => insertTestReport(database),
+    prepare: ({ database }) => storeReportRows(database),
     url: ({ weighing }) => `/weighing/${weighing.id}/live`,
   });
   expect(screen.getByText('This weighing is saved as a report')).toBeOnTheScreen();

@@ -2,17 +2,17 @@ import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 
 import { listScales, saveScale } from '@/db/repositories/scales';
-import { findWeighing, insertWeighing } from '@/db/repositories/weighings';
+import { findWeighing } from '@/db/repositories/weighings';
 import type { Scale } from '@/domain/scale';
 import type { Weighing } from '@/domain/weighing';
 
 import { createCessnaScales, createFakeScale } from '../../../../dev/fake-scales';
 import type { FakeScaleLink } from '../../../../dev/FakeScaleLink';
 import { setAppState } from '../../../../dev/testing/app-state';
-import { insertTestTemplate } from '../../../../dev/testing/insert-test-report';
-import { pressControl } from '../../../../dev/testing/interactions';
+import { storeWeighing } from '../../../../dev/testing/store-records';
+import { getButton, pressControl } from '../../../../dev/testing/interactions';
 import { advanceTime, renderApp } from '../../../../dev/testing/render-app';
-import { buildRememberedScale, NO_ADDRESS } from '../../../../dev/testing/scales/scale-builders';
+import { buildRememberedScale, NO_ADDRESS } from '../../../../dev/testing/scale-builders';
 import { buildDraft } from '../../../../dev/testing/weighing-builders';
 
 const EMPTY_STATE = "No scales found – join the scale network's wifi or enter weights manually";
@@ -29,8 +29,7 @@ async function renderScalesStep({ scales = [], draft, configureLink }: Setup = {
   const app = await renderApp({
     url: `/weighing/${weighing.id}/scales`,
     prepare: ({ database, services }) => {
-      insertTestTemplate(database, weighing.templateSnapshot);
-      insertWeighing(database, weighing);
+      storeWeighing(database, weighing);
       scales.forEach((scale) => saveScale(database, scale));
       configureLink?.(services.scaleLink);
     },
@@ -39,7 +38,6 @@ async function renderScalesStep({ scales = [], draft, configureLink }: Setup = {
   return { ...app, link: app.services.scaleLink, weighingId: weighing.id, getReadings };
 }
 
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 const getManualSwitch = () => screen.getByRole('switch', { name: 'Manual entry' });
 
 describe('scales on the network', () => {
