@@ -1,18 +1,17 @@
 import { palettes } from '@/theme/palettes';
 
-import { expect, test } from './support/fixtures';
-import { beginTemplate, fillFields } from './support/template-steps';
 import {
-  beginWeighing,
-  connectScales,
   expectTexts,
   fillField,
+  fillFields,
   getVisibleText,
   openTab,
   pressBack,
   pressButton,
-  typeWeights,
-} from './support/weighing-steps';
+} from './support/controls';
+import { expect, test } from './support/fixtures';
+import { beginTemplate } from './support/template-steps';
+import { beginWeighing, connectScales, typeWeights } from './support/weighing-steps';
 
 // The specification's acceptance checks, in its order and with its figures.
 

@@ -1,38 +1,43 @@
 import { LANGUAGES } from '@/domain/language';
 import { getTranslator } from '@/i18n/translate';
 
+import { expectTexts, fillField, openTab, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { expectTexts, fillField, openTab, pressButton } from './support/weighing-steps';
+import { beginWeighing, typeWeights } from './support/weighing-steps';
 
 // Three whole jobs, each in every language, with numbers typed as that language writes them.
 
 const EXPECTED = {
-  en: { points: ['Nose wheel', 'Left main wheel', 'Right main wheel'], weight: '1,135.5 lb', cg: '29.93 in', sixPointWeight: '25,000 kg', sixPointCg: '9,600 mm' },
-  fr: { points: ['Roue avant', 'Roue principale gauche', 'Roue principale droite'], weight: '1 135,5 lb', cg: '29,93 in', sixPointWeight: '25 000 kg', sixPointCg: '9 600 mm' },
-  tr: { points: ['Burun tekeri', 'Sol ana teker', 'Sağ ana teker'], weight: '1.135,5 lb', cg: '29,93 in', sixPointWeight: '25.000 kg', sixPointCg: '9.600 mm' },
+  en: {
+    points: ['Nose wheel', 'Left main wheel', 'Right main wheel'],
+    weight: '1,135.5 lb',
+    cg: '29.93 in',
+    sixPointWeight: '25,000 kg',
+    sixPointCg: '9,600 mm',
+  },
+  fr: {
+    points: ['Roue avant', 'Roue principale gauche', 'Roue principale droite'],
+    weight: '1 135,5 lb',
+    cg: '29,93 in',
+    sixPointWeight: '25 000 kg',
+    sixPointCg: '9 600 mm',
+  },
+  tr: {
+    points: ['Burun tekeri', 'Sol ana teker', 'Sağ ana teker'],
+    weight: '1.135,5 lb',
+    cg: '29,93 in',
+    sixPointWeight: '25.000 kg',
+    sixPointCg: '9.600 mm',
+  },
 };
 
 for (const language of LANGUAGES) {
   const t = getTranslator(language);
   const expected = EXPECTED[language];
-  const typeNumber = (text) => (language === 'en' ? text : text.replace('.', ','));
-
-  async function beginWeighing(page, model, registration) {
-    await pressButton(page, t('home.newWeighing'));
-    await fillField(page, t('weighing.details.registration'), registration);
-    await pressButton(page, t('weighing.details.template'));
-    await page.getByRole('dialog').getByRole('searchbox').fill(model);
-    await page.getByRole('dialog').getByText(model).first().click();
-    await expect(page.getByRole('textbox', { name: t('weighing.details.serial') })).toBeVisible();
-  }
+  const localizeNumber = (text) => (language === 'en' ? text : text.replace('.', ','));
 
   async function captureTypedWeights(page, points, weights) {
-    await pressButton(page, t('common.continue'));
-    await page.getByRole('switch', { name: t('scales.connection.manualEntry') }).click();
-    await pressButton(page, t('scales.connection.start'));
-    for (const [index, point] of points.entries()) {
-      await fillField(page, t('weighing.tile.weightOf', { point }), typeNumber(weights[index]));
-    }
+    await typeWeights(page, weights.map(localizeNumber), points, t);
     await pressButton(page, t('weighing.live.capture'));
   }
 
@@ -43,13 +48,19 @@ for (const language of LANGUAGES) {
   }
 
   test.describe(language, () => {
-    test('a predefined type with measured arms and full tanks gives its empty weight', async ({ app, page }) => {
+    test('a predefined type with measured arms and full tanks gives its empty weight', async ({
+      app,
+      page,
+    }) => {
       await app.open({ settings: { language, unitSystem: 'imperial' } });
-      await beginWeighing(page, '152', 'G-ABCD');
-      await page.getByRole('radio', { name: t('balance.fuelState.full') }).first().click();
+      await beginWeighing(page, '152', 'G-ABCD', t);
+      await page
+        .getByRole('radio', { name: t('balance.fuelState.full') })
+        .first()
+        .click();
       await page.getByText(t('weighing.arms.helper')).click();
-      await fillField(page, t('weighing.arms.datumToMains'), typeNumber('47.1'));
-      await fillField(page, t('weighing.arms.wheelbase'), typeNumber('57.9'));
+      await fillField(page, t('weighing.arms.datumToMains'), localizeNumber('47.1'));
+      await fillField(page, t('weighing.arms.wheelbase'), localizeNumber('57.9'));
       await pressButton(page, t('weighing.arms.apply'));
       await captureTypedWeights(page, expected.points, ['349.7', '466', '466.8']);
       await pressButton(page, t('balance.fuelType.avgas'));
@@ -73,11 +84,15 @@ for (const language of LANGUAGES) {
         const number = index + 1;
         if (number > 3) await pressButton(page, t('templates.points.add'));
         await fillField(page, t('templates.points.label', { number }), label);
-        await fillField(page, t('templates.points.arm', { number }), [0, 3].includes(index) ? '0' : '10 000');
+        await fillField(
+          page,
+          t('templates.points.arm', { number }),
+          [0, 3].includes(index) ? '0' : '10 000',
+        );
       }
       await pressButton(page, t('common.save'));
       await openTab(page, t('ui.tabs.home'));
-      await beginWeighing(page, 'H-6', 'F-HEXA');
+      await beginWeighing(page, 'H-6', 'F-HEXA', t);
       await captureTypedWeights(page, points, ['500', '6000', '6000', '500', '6000', '6000']);
 
       const { text } = await saveAndShare(app, page);

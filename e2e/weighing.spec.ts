@@ -1,14 +1,6 @@
+import { expectTexts, fillField, openTab, pressBack, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  beginWeighing,
-  connectScales,
-  expectTexts,
-  fillField,
-  openTab,
-  pressBack,
-  pressButton,
-  typeWeights,
-} from './support/weighing-steps';
+import { beginWeighing, connectScales, typeWeights } from './support/weighing-steps';
 
 const MANUAL_NOTICE = 'Values entered/edited manually';
 const MAX_REWEIGH_TAP_COUNT = 10;

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { fillField, openTab, pressButton } from './weighing-steps';
+import { fillField, openTab, pressButton } from './controls';
 
 /** From any tab to the Template editor, with a Cessna model and three arms typed. */
 export async function beginTemplate(
@@ -14,8 +14,4 @@ export async function beginTemplate(
   await page.getByRole('dialog').getByText('Cessna').click();
   await fillField(page, 'Model name', model);
   for (const [index, arm] of arms.entries()) await fillField(page, `Point ${index + 1} arm`, arm);
-}
-
-export async function fillFields(page: Page, textsByLabel: Record<string, string>): Promise<void> {
-  for (const [label, text] of Object.entries(textsByLabel)) await fillField(page, label, text);
 }

@@ -1,36 +1,25 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-export const CESSNA_POINTS = ['Nose wheel', 'Left main wheel', 'Right main wheel'];
+import { getTranslator } from '@/i18n/translate';
 
-/** Covered stack screens stay in the page, so text is looked up among visible elements. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
+import { fillField, pressButton } from './controls';
 
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function fillField(page: Page, name: string, text: string): Promise<void> {
-  await page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).click();
-}
+const ENGLISH = getTranslator('en');
+const CESSNA_POINTS = ['Nose wheel', 'Left main wheel', 'Right main wheel'];
 
 /** From Home to Aircraft details, with the template and the registration filled in. */
 export async function beginWeighing(
   page: Page,
   model: string,
   registration: string,
+  t = ENGLISH,
 ): Promise<void> {
-  await pressButton(page, 'New weighing');
-  await pressButton(page, 'Template');
-  await page.getByPlaceholder('Search brand or model').filter({ visible: true }).fill(model);
+  await pressButton(page, t('home.newWeighing'));
+  await fillField(page, t('weighing.details.registration'), registration);
+  await pressButton(page, t('weighing.details.template'));
+  await page.getByRole('dialog').getByRole('searchbox').fill(model);
   await page.getByRole('dialog').getByText(model).first().click();
-  await expect(page.getByRole('textbox', { name: 'Serial number' })).toBeVisible();
-  await fillField(page, 'Registration', registration);
+  await expect(page.getByRole('textbox', { name: t('weighing.details.serial') })).toBeVisible();
 }
 
 /** From Aircraft details to Live weighing, with Platform A, B and C under the three wheels. */
@@ -48,19 +37,12 @@ export async function typeWeights(
   page: Page,
   weights: readonly string[],
   points = CESSNA_POINTS,
+  t = ENGLISH,
 ): Promise<void> {
-  await pressButton(page, 'Continue');
-  await page.getByRole('switch', { name: 'Manual entry' }).click();
-  await pressButton(page, 'Start weighing');
+  await pressButton(page, t('common.continue'));
+  await page.getByRole('switch', { name: t('scales.connection.manualEntry') }).click();
+  await pressButton(page, t('scales.connection.start'));
   for (const [index, point] of points.entries()) {
-    await fillField(page, `${point} weight`, weights[index] ?? '');
+    await fillField(page, t('weighing.tile.weightOf', { point }), weights[index] ?? '');
   }
-}
-
-export async function pressBack(page: Page): Promise<void> {
-  await pressButton(page, 'Back');
-}
-
-export async function expectTexts(page: Page, texts: readonly (string | RegExp)[]): Promise<void> {
-  for (const text of texts) await expect(getVisibleText(page, text).first()).toBeVisible();
 }
