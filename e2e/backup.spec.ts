@@ -1,12 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { openTab, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import type { PreviewApp } from './support/preview-app';
 
 const REPORT_COUNT = 3;
 
-async function shareNewestReport(app: PreviewApp, page: Page) {
+async function shareNewestReport(app, page) {
   await openTab(page, 'Home');
   await page
     .getByRole('button', { name: /\d\s(kg|lb)/ })

@@ -1,19 +1,19 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { getContentWidth } from '@/features/reports/pdf/page-style';
 
-import { PDF_CASES, USUAL_PDF_CASES, type PdfCase } from '../dev/pdf-cases/pdf-cases';
+import { PDF_CASES, USUAL_PDF_CASES } from '../dev/pdf-cases/pdf-cases';
 import { readPdf } from './support/read-pdf';
 
 const PIXELS_PER_POINT = 4 / 3;
 
-function getCase(name: string) {
+function getCase(name) {
   const pdfCase = PDF_CASES.find((candidate) => candidate.name === name);
   if (pdfCase === undefined) throw new Error(`No PDF case is named "${name}"`);
   return pdfCase;
 }
 
-async function printCase(page: Page, { html, paperSize }: PdfCase) {
+async function printCase(page, { html, paperSize }) {
   await page.setContent(html);
   return readPdf(await page.pdf({ format: paperSize }));
 }

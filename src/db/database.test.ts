@@ -12,7 +12,7 @@ beforeEach(async () => {
   database.run(sql`create table notes (body)`);
 });
 
-it('rolls back every write when the callback throws', () => {
+test('rolls back every write when the callback throws', () => {
   const failure = new Error('Second write failed');
   const writeThenFail = (transaction) => {
     transaction.run(sql`insert into notes values (1)`);
@@ -22,7 +22,7 @@ it('rolls back every write when the callback throws', () => {
   expect(database.all(sql`select * from notes`)).toEqual([]);
 });
 
-it('reports SQLITE_FULL in a nested transaction as StorageFullError', () => {
+test('reports SQLITE_FULL in a nested transaction as StorageFullError', () => {
   database.run(sql`pragma max_page_count = 1`);
   const writeLargeRow = (transaction) =>
     transaction.run(sql`insert into notes values (zeroblob(1000000))`);

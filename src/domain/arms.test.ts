@@ -10,11 +10,11 @@ import {
 import { calculateBalance } from './balance';
 
 describe('deriveArm', () => {
-  it('puts the nose wheel a wheelbase forward of the main wheels', () => {
+  test('puts the nose wheel a wheelbase forward of the main wheels', () => {
     expect(deriveArm('nose', { datumToMains: 58.2, wheelbase: 65 })).toBeCloseTo(-6.8, 9);
   });
 
-  it('gives a published tailwheel weighing its arm and CG', () => {
+  test('gives a published tailwheel weighing its arm and CG', () => {
     const measurements = { datumToMains: 120, wheelbase: 3648 };
     const tailArm = deriveArm('tail', measurements);
     const { cgLength } = calculateBalance([
@@ -25,7 +25,7 @@ describe('deriveArm', () => {
   });
 });
 
-it.each([
+test.each([
   [['nose', 'left', 'right'], true],
   [['left', 'right', 'tail'], true],
   [['left', 'right', 'other'], false],
@@ -34,7 +34,7 @@ it.each([
   expect(canDeriveArms(positions)).toBe(expected);
 });
 
-it.each([
+test.each([
   ['nose', -680, null],
   ['nose', 900, 'nose'],
   ['tail', 3890, null],
@@ -52,15 +52,15 @@ it.each([
 describe('getArmsOrigin', () => {
   const draft = buildDraft(buildTemplate({ armBasis: 'nominal' }));
 
-  it('is the template when the template has no arm basis', () => {
+  test('is the template when the template has no arm basis', () => {
     expect(getArmsOrigin(buildDraft())).toBe('template');
   });
 
-  it('is measured once arms are typed', () => {
+  test('is measured once arms are typed', () => {
     expect(getArmsOrigin(setMeasuredArms(draft, [90, 1000, 1000], 1))).toBe('measured');
   });
 
-  it('returns to the arm basis with the template arms', () => {
+  test('returns to the arm basis with the template arms', () => {
     expect(restoreTemplateArms(setMeasuredArms(draft, [90, 1000, 1000], 1))).toEqual(draft);
   });
 });

@@ -2,15 +2,15 @@ import fc from 'fast-check';
 
 import { createAxis, groupPointsByArm, placeLabels } from './balance-diagram';
 
-it('maps arms to x linearly between the paddings', () => {
+test('maps arms to x linearly between the paddings', () => {
   expect([-100, 0, 300].map(createAxis([300, -100], 440, 20))).toEqual([20, 120, 420]);
 });
 
-it('centres an axis whose arms are all equal', () => {
+test('centres an axis whose arms are all equal', () => {
   expect(createAxis([5, 5], 400, 20)(5)).toBe(200);
 });
 
-it('groups points at one arm, forward to aft', () => {
+test('groups points at one arm, forward to aft', () => {
   const groups = groupPointsByArm([{ arm: 58.2 }, { arm: -6.8 }, { arm: 58.2 }]);
   expect(groups.map(({ arm, points }) => [arm, points.length])).toEqual([
     [-6.8, 1],
@@ -18,7 +18,7 @@ it('groups points at one arm, forward to aft', () => {
   ]);
 });
 
-it('never overlaps two labels in one row', () => {
+test('never overlaps two labels in one row', () => {
   const labels = fc.record({
     x: fc.integer({ min: 0, max: 400 }),
     width: fc.integer({ min: 10, max: 200 }),

@@ -11,7 +11,7 @@ const loadLists = fc.array(
 );
 
 describe('calculateBalance', () => {
-  it('sums weights and moments and divides them', () => {
+  test('sums weights and moments and divides them', () => {
     const loads = [
       { weight: 200, arm: 100 },
       { weight: 400, arm: 1000 },
@@ -24,7 +24,7 @@ describe('calculateBalance', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['no loads', []],
     ['a zero total', [0, 0]],
     ['a negative total', [10, -20]],
@@ -34,7 +34,7 @@ describe('calculateBalance', () => {
     expect(calculateBalance(weights.map((weight) => ({ weight, arm: 100 })))).toBeNull();
   });
 
-  it('moves the CG by as much as the datum moves', () => {
+  test('moves the CG by as much as the datum moves', () => {
     fc.assert(
       fc.property(loadLists, lengths, (loads, offset) => {
         const movedLoads = loads.map(({ weight, arm }) => ({ weight, arm: arm + offset }));
@@ -47,7 +47,7 @@ describe('calculateBalance', () => {
     );
   });
 
-  it('puts the CG between the outermost points', () => {
+  test('puts the CG between the outermost points', () => {
     fc.assert(
       fc.property(loadLists, (loads) => {
         const arms = loads.map(({ arm }) => arm);
@@ -61,15 +61,15 @@ describe('calculateBalance', () => {
 });
 
 describe('calculatePercentMac', () => {
-  it('measures the CG along the chord', () => {
+  test('measures the CG along the chord', () => {
     expect(calculatePercentMac(820, { lemac: 700, macLength: 1200 })).toBe(10);
   });
 
-  it('accepts a leading edge on the datum', () => {
+  test('accepts a leading edge on the datum', () => {
     expect(calculatePercentMac(342, { lemac: 0, macLength: 1710 })).toBe(20);
   });
 
-  it.each([
+  test.each([
     [null, 1200],
     [700, null],
     [700, 0],
@@ -77,7 +77,7 @@ describe('calculatePercentMac', () => {
     expect(calculatePercentMac(820, { lemac, macLength })).toBeNull();
   });
 
-  it('gives the same result in either unit system', () => {
+  test('gives the same result in either unit system', () => {
     const toInches = (length) => convertQuantity(length, 'length', 'metric', 'imperial');
     fc.assert(
       fc.property(

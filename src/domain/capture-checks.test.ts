@@ -10,7 +10,7 @@ function buildWeighingOnScale(patch = {}) {
   return weighing;
 }
 
-it.each([
+test.each([
   [[200, 400, 400], []],
   [[0, 400, 400], ['zeroPoint']],
   [[0.2, 400, 400], ['zeroPoint']],
@@ -21,7 +21,7 @@ it.each([
   expect(getWarningTypes(buildCapturedWeighing(undefined, weights))).toEqual(expected);
 });
 
-it.each([
+test.each([
   ['2027-01-07', ['calibrationOverdue']],
   ['2027-01-08', []],
   [null, []],
@@ -31,7 +31,7 @@ it.each([
   ).toEqual(expected);
 });
 
-it('ignores an overdue scale that no point uses', () => {
+test('ignores an overdue scale that no point uses', () => {
   expect(
     getWarningTypes(buildWeighingOnScale(), [
       { id: 'B', name: 'B', calibrationDueOn: '2020-01-01' },
@@ -39,14 +39,14 @@ it('ignores an overdue scale that no point uses', () => {
   ).toEqual([]);
 });
 
-it.each([
+test.each([
   [2, ['doubleTare']],
   [0, []],
 ])('checks a tare of %p on a scale in net mode', (tare, expected) => {
   expect(getWarningTypes(buildWeighingOnScale({ tare }), [], ['A'])).toEqual(expected);
 });
 
-it.each([
+test.each([
   [20, 'metric', false],
   [20.1, 'metric', true],
   [44, 'imperial', false],

@@ -9,7 +9,7 @@ const template = buildTemplate({
   unusableFuelArm: 46,
 });
 
-it.each([
+test.each([
   [
     { fuelState: 'full' },
     { kind: 'usableFuel', action: 'remove', arm: 48, weight: null, volume: 53 },
@@ -27,13 +27,13 @@ it.each([
   expect(findFluidMismatches(buildDraft(template, states)).missing).toEqual([expected]);
 });
 
-it('reports a fuel removal that the fuel state no longer calls for', () => {
+test('reports a fuel removal that the fuel state no longer calls for', () => {
   const removal = buildCorrection({ kind: 'usableFuel' });
   const weighing = buildDraft(template, { fuelState: 'unusableOnly', corrections: [removal] });
   expect(findFluidMismatches(weighing)).toEqual({ missing: [], unexpected: [removal] });
 });
 
-it('turns a removed volume into a negative weight', () => {
+test('turns a removed volume into a negative weight', () => {
   const removal = buildCorrection({
     amount: { type: 'volume', volume: 30, density: 5.9 },
     arm: 95,
@@ -41,7 +41,7 @@ it('turns a removed volume into a negative weight', () => {
   expect(getCorrectionLoad(removal)).toEqual({ weight: -177, arm: 95 });
 });
 
-it.each([
+test.each([
   ['avgas', 6, 0.72],
   ['jetA1', 6.7, 0.79],
   ['oil', 7.5, 0.88],
@@ -50,7 +50,7 @@ it.each([
   expect(getStandardDensity(fluid, buildDraft())).toBe(metric);
 });
 
-it('converts the density of the display units for storage', () => {
+test('converts the density of the display units for storage', () => {
   expect(
     getStandardDensity('avgas', buildDraft(imperialTemplate, { unitSystem: 'metric' })),
   ).toBeCloseTo(6.0087, 4);

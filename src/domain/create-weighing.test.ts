@@ -30,7 +30,7 @@ const measured = setMeasuredArms(previous, [254, 1016, 1016], 500);
 const getArms = (weighing) => weighing.readings.map(({ arm }) => arm);
 
 describe('duplicateWeighing', () => {
-  it('keeps the aircraft details in a draft dated now', () => {
+  test('keeps the aircraft details in a draft dated now', () => {
     expect(duplicateWeighing(previous, template, context)).toMatchObject({
       ...details,
       state: 'draft',
@@ -38,7 +38,7 @@ describe('duplicateWeighing', () => {
     });
   });
 
-  it('clears everything that belongs to the earlier weighing', () => {
+  test('clears everything that belongs to the earlier weighing', () => {
     expect(duplicateWeighing(previous, template, context)).toMatchObject({
       fuelState: null,
       oilState: null,
@@ -50,22 +50,22 @@ describe('duplicateWeighing', () => {
     });
   });
 
-  it('takes a new snapshot of the current template', () => {
+  test('takes a new snapshot of the current template', () => {
     const edited = { ...template, aftLimit: 1200 };
     expect(duplicateWeighing(previous, edited, context).templateSnapshot).toBe(edited);
   });
 
-  it('keeps the old snapshot when the template is hidden', () => {
+  test('keeps the old snapshot when the template is hidden', () => {
     const hidden = { ...template, aftLimit: 1200, isHidden: true };
     expect(duplicateWeighing(previous, hidden, context).templateSnapshot).toBe(template);
   });
 
-  it('keeps measured arms with their measurement date', () => {
+  test('keeps measured arms with their measurement date', () => {
     const duplicate = duplicateWeighing(measured, template, context);
     expect([getArms(duplicate), duplicate.armsMeasuredAt]).toEqual([[254, 1016, 1016], 500]);
   });
 
-  it('converts measured arms when the template changed its units', () => {
+  test('converts measured arms when the template changed its units', () => {
     expect(
       getArms(
         duplicateWeighing(
@@ -77,18 +77,18 @@ describe('duplicateWeighing', () => {
     ).toEqual([10, 40, 40]);
   });
 
-  it('keeps measured arms after a save in the editor, which gives every point a new id', () => {
+  test('keeps measured arms after a save in the editor, which gives every point a new id', () => {
     const points = template.points.map((point) => ({ ...point, id: `new-${point.id}` }));
     const edited = { ...template, points, aftLimit: 1200 };
     expect(getArms(duplicateWeighing(measured, edited, context))).toEqual([254, 1016, 1016]);
   });
 
-  it('keeps each measured arm with its point when the points are reordered', () => {
+  test('keeps each measured arm with its point when the points are reordered', () => {
     const reordered = { ...template, points: [...template.points].reverse() };
     expect(getArms(duplicateWeighing(measured, reordered, context))).toEqual([1016, 1016, 254]);
   });
 
-  it('identifies points with one position and one template arm by their labels', () => {
+  test('identifies points with one position and one template arm by their labels', () => {
     const points = template.points.map((point) => ({ ...point, position: 'other' }));
     const source = buildCapturedWeighing({ ...template, points });
     const reordered = { ...template, points: [...points].reverse() };
@@ -97,7 +97,7 @@ describe('duplicateWeighing', () => {
     ).toEqual([1002, 998, 99]);
   });
 
-  it('dates arms that were typed for a backdated weighing as its report does', () => {
+  test('dates arms that were typed for a backdated weighing as its report does', () => {
     const backdated = setMeasuredArms(
       { ...previous, performedAt: 300 },
       [1, 2, 2],
@@ -106,7 +106,7 @@ describe('duplicateWeighing', () => {
     expect(duplicateWeighing(backdated, template, context).armsMeasuredAt).toBe(300);
   });
 
-  it.each([
+  test.each([
     ['datum', { datumNote: 'Firewall' }],
     ['arms', { points: template.points.map((point) => ({ ...point, arm: point.arm + 50 })) }],
     ['point count', { points: template.points.slice(0, 2) }],
@@ -117,7 +117,7 @@ describe('duplicateWeighing', () => {
   });
 });
 
-it('drops the figures of the old datum when the template is replaced', () => {
+test('drops the figures of the old datum when the template is replaced', () => {
   const replaced = replaceTemplate(measured, buildTemplate({}, [5, 50, 50]), context.createId);
   expect(replaced).toMatchObject({
     ...details,

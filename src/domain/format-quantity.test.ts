@@ -15,7 +15,7 @@ const metric = {
 const imperial = { ...metric, displayUnitSystem: 'imperial' };
 
 describe('formatQuantity', () => {
-  it.each([
+  test.each([
     [0, 'weight', '820', '1,809'],
     [1, 'weight', '820.5', '1,808.8'],
     [2, 'weight', '820.46', '1,808.79'],
@@ -34,7 +34,7 @@ describe('formatQuantity', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['en', '1,046.5'],
     ['fr', '1\u00A0046,5'],
     ['tr', '1.046,5'],
@@ -42,7 +42,7 @@ describe('formatQuantity', () => {
     expect(formatQuantity(1046.5, 'weight', { ...metric, language }).value).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [0.25, '0.3'],
     [-0.25, '−0.3'],
     [1.15, '1.2'],
@@ -54,31 +54,31 @@ describe('formatQuantity', () => {
     expect(formatQuantity(weight, 'weight', metric).value).toBe(expected);
   });
 
-  it('never shows a negative zero', () => {
+  test('never shows a negative zero', () => {
     expect(formatQuantity(-0.04, 'weight', metric).value).toBe('0.0');
   });
 
-  it('marks an increase with a plus sign on request', () => {
+  test('marks an increase with a plus sign on request', () => {
     expect(formatQuantity(4.2, 'weight', metric, { hasPlusSign: true }).value).toBe('+4.2');
   });
 });
 
 describe('formatHeadlineWeight', () => {
-  it('drops an all-zero fraction', () => {
+  test('drops an all-zero fraction', () => {
     expect(formatHeadlineWeight(1000, metric)).toEqual({ value: '1,000', unit: 'kg' });
   });
 
-  it('keeps any other fraction', () => {
+  test('keeps any other fraction', () => {
     expect(formatHeadlineWeight(1000, imperial)).toEqual({ value: '2,204.6', unit: 'lb' });
   });
 
-  it('keeps a trailing zero after a non-zero digit', () => {
+  test('keeps a trailing zero after a non-zero digit', () => {
     expect(formatHeadlineWeight(1000.5, { ...metric, decimals: 2 }).value).toBe('1,000.50');
   });
 });
 
 describe('formatMargin', () => {
-  it.each([
+  test.each([
     [92.2, '92'],
     [850 - 849.97, '0.03'],
     [0.0004, '0.0004'],
@@ -89,7 +89,7 @@ describe('formatMargin', () => {
 });
 
 describe('formatFactor', () => {
-  it.each([
+  test.each([
     [0.7, '0.70'],
     [0.72, '0.72'],
     [0.715, '0.715'],
@@ -98,6 +98,6 @@ describe('formatFactor', () => {
   });
 });
 
-it('formats %MAC with the decimals setting in either unit system', () => {
+test('formats %MAC with the decimals setting in either unit system', () => {
   expect([formatPercentMac(10, metric), formatPercentMac(10, imperial)]).toEqual(['10.0', '10.0']);
 });

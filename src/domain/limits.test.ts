@@ -4,7 +4,7 @@ import { getLimitMargin, getLimitStatus } from './limits';
 const limits = { fwdLimit: 850, aftLimit: 1000 };
 
 describe('getLimitStatus', () => {
-  it.each([
+  test.each([
     [820, 'forward'],
     [849.97, 'forward'],
     [850, 'within'],
@@ -15,7 +15,7 @@ describe('getLimitStatus', () => {
     expect(getLimitStatus(cgLength, limits)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [null, null],
     [850, null],
     [null, 1000],
@@ -23,11 +23,11 @@ describe('getLimitStatus', () => {
     expect(getLimitStatus(900, { fwdLimit, aftLimit })).toBe('unknown');
   });
 
-  it('treats a limit of 0 as a limit', () => {
+  test('treats a limit of 0 as a limit', () => {
     expect(getLimitStatus(-1, { fwdLimit: 0, aftLimit: 10 })).toBe('forward');
   });
 
-  it('does not let floating-point error push a CG off its limit', () => {
+  test('does not let floating-point error push a CG off its limit', () => {
     const { cgLength } = calculateBalance([
       { weight: 402, arm: -6.8 },
       { weight: 670, arm: 58.2 },
@@ -38,7 +38,7 @@ describe('getLimitStatus', () => {
 });
 
 describe('getLimitMargin', () => {
-  it.each([
+  test.each([
     [820, { limit: 'forward', side: 'outside', distance: 30 }],
     [850, { limit: 'forward', side: 'on', distance: 0 }],
     [860, { limit: 'forward', side: 'inside', distance: 10 }],

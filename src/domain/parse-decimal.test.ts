@@ -5,7 +5,7 @@ import { LANGUAGES } from './language';
 import { parseDecimal } from './parse-decimal';
 
 describe.each(LANGUAGES)('parseDecimal in %s', (language) => {
-  it.each([
+  test.each([
     ['412.5', 412.5],
     ['412,5', 412.5],
     ['  412,5\n', 412.5],
@@ -30,11 +30,11 @@ describe.each(LANGUAGES)('parseDecimal in %s', (language) => {
     expect(parseDecimal(text, language)).toEqual({ ok: true, value });
   });
 
-  it.each(['', '   ', '\u200B'])('reports %p as empty, not as 0', (text) => {
+  test.each(['', '   ', '\u200B'])('reports %p as empty, not as 0', (text) => {
     expect(parseDecimal(text, language)).toEqual({ ok: false, reason: 'empty' });
   });
 
-  it.each([
+  test.each([
     ['12 kg', 'character'],
     ['1e3', 'character'],
     ['0x10', 'character'],
@@ -53,7 +53,7 @@ describe.each(LANGUAGES)('parseDecimal in %s', (language) => {
     expect(parseDecimal(text, language)).toEqual({ ok: false, reason: 'invalid', cause });
   });
 
-  it('reads back the text of a field', () => {
+  test('reads back the text of a field', () => {
     const format = {
       language,
       decimals: 1,
@@ -74,7 +74,7 @@ describe.each(LANGUAGES)('parseDecimal in %s', (language) => {
 });
 
 describe('one separator before exactly three digits', () => {
-  it.each([
+  test.each([
     ['1.250', 'en'],
     ['1,250', 'fr'],
     ['1,250', 'tr'],
@@ -82,7 +82,7 @@ describe('one separator before exactly three digits', () => {
     expect(parseDecimal(text, language)).toEqual({ ok: true, value: 1.25 });
   });
 
-  it.each([
+  test.each([
     ['1,000', 'en', ['1000', '1.000']],
     ['-1.250', 'fr', ['-1250', '-1,250']],
     ['412.500', 'tr', ['412500', '412,500']],

@@ -14,7 +14,7 @@ const stable = { status: 'stable', gross: 102, net: 100 };
 const unstable = { ...stable, status: 'unstable' };
 
 describe('getPointState', () => {
-  it('converts a sample to template units before it subtracts the tare', () => {
+  test('converts a sample to template units before it subtracts the tare', () => {
     expect(getPointState(scaleReading, liveScale, 'imperial')).toEqual({
       status: 'stable',
       gross: expect.closeTo(220.462, 9),
@@ -22,7 +22,7 @@ describe('getPointState', () => {
     });
   });
 
-  it.each(['lost', 'overload', 'underload', 'connecting'])(
+  test.each(['lost', 'overload', 'underload', 'connecting'])(
     'ignores a captured value while %s',
     (status) => {
       expect(getPointState({ ...scaleReading, gross: 200 }, { status }, 'metric')).toEqual({
@@ -31,13 +31,13 @@ describe('getPointState', () => {
     },
   );
 
-  it('ignores the named scale of a typed point', () => {
+  test('ignores the named scale of a typed point', () => {
     expect(getPointState({ ...typedReading, scaleId: 'A' }, liveScale, 'metric')).toEqual({
       status: 'empty',
     });
   });
 
-  it.each([
+  test.each([
     [0, 0, 'metric', 'typed'],
     [1, 2, 'metric', 'negativeNet'],
     [20_000, 0, 'metric', 'typed'],
@@ -53,11 +53,11 @@ describe('getPointState', () => {
 });
 
 describe('calculateLiveBalance', () => {
-  it('includes an unstable point', () => {
+  test('includes an unstable point', () => {
     expect(calculateLiveBalance(readings, [stable, unstable, stable]).totalWeight).toBe(300);
   });
 
-  it.each([
+  test.each([
     { status: 'lost' },
     { status: 'overload' },
     { status: 'empty' },
@@ -67,17 +67,17 @@ describe('calculateLiveBalance', () => {
   });
 });
 
-it('names a lost point before an unstable one', () => {
+test('names a lost point before an unstable one', () => {
   expect(findBlockingPoint([unstable, stable, { status: 'lost' }])).toEqual({
     index: 2,
     status: 'lost',
   });
 });
 
-it('captures gross weights', () => {
+test('captures gross weights', () => {
   expect(getCapturableWeights([stable, { ...stable, status: 'typed' }])).toEqual([102, 102]);
 });
 
-it('captures nothing while a point is unstable', () => {
+test('captures nothing while a point is unstable', () => {
   expect(getCapturableWeights([stable, unstable])).toBeNull();
 });

@@ -14,7 +14,7 @@ function buildModel(weighing, displayUnitSystem = weighing.unitSystem) {
 
 const template = buildTemplate({ lemac: 700, macLength: 1200, fwdLimit: 850, aftLimit: 1000 });
 
-it('formats the key figures in the template units', () => {
+test('formats the key figures in the template units', () => {
   expect(buildModel(buildCapturedWeighing(template))).toMatchObject({
     weight: { value: '1,000', unit: 'kg' },
     moment: { value: '820,000', unit: 'kg·mm' },
@@ -24,7 +24,7 @@ it('formats the key figures in the template units', () => {
   });
 });
 
-it('converts the key figures and leaves %MAC unchanged', () => {
+test('converts the key figures and leaves %MAC unchanged', () => {
   expect(buildModel(buildCapturedWeighing(template), 'imperial')).toMatchObject({
     weight: { value: '2,204.6', unit: 'lb' },
     moment: { value: '71,173', unit: 'lb·in' },
@@ -33,7 +33,7 @@ it('converts the key figures and leaves %MAC unchanged', () => {
   });
 });
 
-it('shows a margin that the rounded CG hides', () => {
+test('shows a margin that the rounded CG hides', () => {
   expect(buildModel(buildCapturedWeighing(template, [166.7, 416.6, 416.7]))).toMatchObject({
     cg: { value: '850' },
     limitStatus: 'forward',
@@ -41,7 +41,7 @@ it('shows a margin that the rounded CG hides', () => {
   });
 });
 
-it('takes the FAA-H-8083-30 example from as weighed to empty', () => {
+test('takes the FAA-H-8083-30 example from as weighed to empty', () => {
   expect(buildModel(buildFaaExampleWeighing())).toMatchObject({
     kind: 'emptyWeight',
     pointRows: [

@@ -6,14 +6,13 @@ import {
   proposeAssignments,
   recordAssignments,
 } from './scale-assignment';
-import type { Weighing } from './weighing';
 import { assignScale, nameTypedScale } from './weighing-transitions';
 
 const SCALES = [0, 1, 2].map((index) => buildRememberedScale(index));
 
-const listScaleIds = ({ readings }: Weighing) => readings.map(({ scaleId }) => scaleId);
+const listScaleIds = ({ readings }) => readings.map(({ scaleId }) => scaleId);
 
-function buildDraftWithPositions(...positions: Weighing['readings'][number]['position'][]) {
+function buildDraftWithPositions(...positions) {
   const points = positions.map((position, index) => ({
     id: `point-${index}`,
     label: position,
@@ -37,7 +36,7 @@ test('tells points of one position apart by their index', () => {
 test('proposes no scale that is in use, and leaves a typed point alone', () => {
   const draft = buildDraft();
   const [, left, right] = draft.readings;
-  const changed = nameTypedScale(assignScale(draft, left!.id, '24-0117'), right!.id, null);
+  const changed = nameTypedScale(assignScale(draft, left.id, '24-0117'), right.id, null);
   expect(listScaleIds(proposeAssignments(changed, SCALES))).toEqual([null, '24-0117', null]);
 });
 
@@ -60,7 +59,7 @@ test('leaving manual entry discards typed weights', () => {
 
 test('a scale that takes a point displaces the one that had it', () => {
   const draft = buildDraft();
-  const weighing = assignScale(draft, draft.readings[1]!.id, '24-0117');
+  const weighing = assignScale(draft, draft.readings[1].id, '24-0117');
   expect(recordAssignments(weighing, SCALES)).toMatchObject([
     { id: '24-0117', lastPosition: 'left', lastPointIndex: 1 },
     { id: '24-0118', lastPosition: null, lastPointIndex: null },

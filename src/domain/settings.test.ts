@@ -1,6 +1,6 @@
 import { createDefaultSettings } from './settings';
 
-it('takes the first supported language of the phone', () => {
+test('takes the first supported language of the phone', () => {
   const locales = [
     { languageCode: 'de', regionCode: 'DE' },
     { languageCode: 'tr', regionCode: 'TR' },
@@ -9,11 +9,11 @@ it('takes the first supported language of the phone', () => {
   expect(createDefaultSettings(locales).language).toBe('tr');
 });
 
-it('falls back to English', () => {
+test('falls back to English', () => {
   expect(createDefaultSettings([{ languageCode: 'de', regionCode: 'DE' }]).language).toBe('en');
 });
 
-it.each([
+test.each([
   ['US', 'imperial', 'letter'],
   ['CA', 'metric', 'letter'],
   ['FR', 'metric', 'a4'],

@@ -1,16 +1,16 @@
-import { appendToWindow, isWindowStable, type TimedWeight } from './stability';
+import { appendToWindow, isWindowStable } from './stability';
 
 const DURATION_MS = 2000;
 
-function buildWindow(weights: number[], intervalMs = 200) {
-  return weights.reduce<TimedWeight[]>(
+function buildWindow(weights, intervalMs = 200) {
+  return weights.reduce(
     (window, weight, index) =>
       appendToWindow(window, { time: index * intervalMs, weight }, DURATION_MS),
     [],
   );
 }
 
-const repeatWeight = (weight: number, count: number) => Array<number>(count).fill(weight);
+const repeatWeight = (weight, count) => Array(count).fill(weight);
 
 test.each([
   ['a constant weight over a full window', true, repeatWeight(500, 11)],

@@ -10,14 +10,14 @@ function buildPrevious(template, overrides = {}) {
   };
 }
 
-it('subtracts the previous result', () => {
+test('subtracts the previous result', () => {
   expect(calculateResultChange(result, buildTemplate(), buildPrevious(buildTemplate()))).toEqual({
     weight: 4,
     cgLength: 4,
   });
 });
 
-it('converts a previous result in other units', () => {
+test('converts a previous result in other units', () => {
   const previous = buildPrevious(buildTemplate({ unitSystem: 'imperial' }), {
     totalWeight: 2204.62,
     cgLength: 40,
@@ -28,7 +28,7 @@ it('converts a previous result in other units', () => {
   });
 });
 
-it('recognises a predefined datum in any of its languages', () => {
+test('recognises a predefined datum in any of its languages', () => {
   const predefined = buildTemplate({
     datumNote: { en: 'Firewall', fr: 'Cloison pare-feu', tr: 'Yangın duvarı' },
   });
@@ -36,7 +36,7 @@ it('recognises a predefined datum in any of its languages', () => {
   expect(calculateResultChange(result, copy, buildPrevious(predefined))).not.toBeNull();
 });
 
-it('gives no change across datums', () => {
+test('gives no change across datums', () => {
   expect(
     calculateResultChange(
       result,
@@ -46,12 +46,12 @@ it('gives no change across datums', () => {
   ).toBeNull();
 });
 
-it('gives no change between two templates that describe no datum', () => {
+test('gives no change between two templates that describe no datum', () => {
   const previous = buildPrevious(buildTemplate({ datumNote: '' }));
   expect(calculateResultChange(result, buildTemplate({ datumNote: '' }), previous)).toBeNull();
 });
 
-it('gives no change across kinds of result', () => {
+test('gives no change across kinds of result', () => {
   expect(
     calculateResultChange(
       result,

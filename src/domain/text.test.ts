@@ -1,6 +1,6 @@
 import { createRegistrationKey, createSearchKey, normalizeRegistration } from './text';
 
-it.each([
+test.each([
   ['Régent', 'regent'],
   ['İSTANBUL', 'istanbul'],
   ['Işık', 'isik'],
@@ -9,10 +9,10 @@ it.each([
   expect(createSearchKey(text)).toBe(expected);
 });
 
-it.each(['F-GXYZ', 'f gxyz', 'FGXYZ', 'F–GXYZ'])('gives %p the key of F-GXYZ', (registration) => {
+test.each(['F-GXYZ', 'f gxyz', 'FGXYZ', 'F–GXYZ'])('gives %p the key of F-GXYZ', (registration) => {
   expect(createRegistrationKey(registration)).toBe('fgxyz');
 });
 
-it('stores a registration trimmed and in capitals', () => {
+test('stores a registration trimmed and in capitals', () => {
   expect(normalizeRegistration(' tc-ain ')).toBe('TC-AIN');
 });

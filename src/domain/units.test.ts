@@ -1,7 +1,7 @@
 import { convertQuantity, convertScaleWeight } from './units';
 
 describe('convertQuantity', () => {
-  it.each([
+  test.each([
     ['weight', 1000, 2204.62],
     ['length', 25.4, 1],
     ['moment', 25_400, 2204.62],
@@ -12,13 +12,13 @@ describe('convertQuantity', () => {
     expect(convertQuantity(imperial, quantity, 'imperial', 'metric')).toBeCloseTo(metric, 5);
   });
 
-  it('leaves a value untouched within one unit system', () => {
+  test('leaves a value untouched within one unit system', () => {
     expect(convertQuantity(0.1, 'moment', 'imperial', 'imperial')).toBe(0.1);
   });
 });
 
 describe('convertScaleWeight', () => {
-  it.each([
+  test.each([
     [100, 'kg'],
     [220.462, 'lb'],
     [100_000, 'g'],

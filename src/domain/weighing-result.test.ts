@@ -24,7 +24,7 @@ describe.each(workedExamples)('worked example $id', (example) => {
   const weighing = buildExampleWeighing(example);
   const { expected } = example;
 
-  it('gives the as-weighed figures', () => {
+  test('gives the as-weighed figures', () => {
     expect(calculateAsWeighedBalance(weighing)).toEqual({
       totalWeight: expect.closeTo(expected.totalWeight, 4),
       totalMoment: expect.closeTo(expected.totalMoment, 3),
@@ -32,7 +32,7 @@ describe.each(workedExamples)('worked example $id', (example) => {
     });
   });
 
-  it('gives the corrected figures', () => {
+  test('gives the corrected figures', () => {
     expect(calculateResult(weighing)).toMatchObject({
       totalWeight: expect.closeTo(expected.correctedWeight ?? expected.totalWeight, 4),
       totalMoment: expect.closeTo(expected.correctedMoment ?? expected.totalMoment, 3),
@@ -43,7 +43,7 @@ describe.each(workedExamples)('worked example $id', (example) => {
 });
 
 describe('calculateResult', () => {
-  it('moves the CG forward when a tail item is removed', () => {
+  test('moves the CG forward when a tail item is removed', () => {
     const corrections = [buildCorrection({ amount: { type: 'weight', weight: 2 }, arm: 240 })];
     const weighing = buildCapturedWeighing(buildTemplate({}, [40, 40, 40]), [500, 500, 500], {
       corrections,
@@ -51,7 +51,7 @@ describe('calculateResult', () => {
     expect(calculateResult(weighing).cgLength).toBeCloseTo(39.73, 2);
   });
 
-  it('judges the limits on the corrected CG', () => {
+  test('judges the limits on the corrected CG', () => {
     const template = buildTemplate({ fwdLimit: 850, aftLimit: 1000 });
     const corrections = [
       buildCorrection({ action: 'add', amount: { type: 'weight', weight: 20 }, arm: 5000 }),
@@ -61,14 +61,14 @@ describe('calculateResult', () => {
     ).toBe('within');
   });
 
-  it.each([1000, 1001])('has no result when %p kg is removed from 1,000 kg', (weight) => {
+  test.each([1000, 1001])('has no result when %p kg is removed from 1,000 kg', (weight) => {
     const corrections = [buildCorrection({ amount: { type: 'weight', weight } })];
     expect(
       calculateResult(buildCapturedWeighing(undefined, undefined, { corrections })),
     ).toBeNull();
   });
 
-  it.each([{ gross: null }, { arm: null }, { tare: 201 }, { gross: 20_000.1 }])(
+  test.each([{ gross: null }, { arm: null }, { tare: 201 }, { gross: 20_000.1 }])(
     'has no result for a reading with %p',
     (patch) => {
       const weighing = buildCapturedWeighing();
@@ -83,7 +83,7 @@ describe('calculateResult', () => {
   const oilAddition = buildCorrection({ kind: 'oil', action: 'add' });
   const itemRemoval = buildCorrection();
 
-  it.each([
+  test.each([
     ['no fuel state', 'asWeighed', null, null, []],
     ['no fuel state and an item', 'correctedWeight', null, null, [itemRemoval]],
     ['unusable fuel only', 'emptyWeight', 'unusableOnly', null, []],
@@ -127,7 +127,7 @@ describe('calculateResult', () => {
 });
 
 describe('calculateUsefulLoad', () => {
-  it.each([
+  test.each([
     ['emptyWeight', 1500, 500],
     ['emptyWeight', null, null],
     ['asWeighed', 1500, null],

@@ -25,7 +25,7 @@ const edited = finishEditing(editReading(beginEditing(captured), noseId, { gross
 const getGrossWeights = (weighing) => weighing.readings.map(({ gross }) => gross);
 
 describe('captureWeighing', () => {
-  it('stores the gross weights unrounded', () => {
+  test('stores the gross weights unrounded', () => {
     const weighing = captureWeighing(draft, [200.123456, 400, 400]);
     expect([weighing.state, getGrossWeights(weighing)]).toEqual([
       'captured',
@@ -33,7 +33,7 @@ describe('captureWeighing', () => {
     ]);
   });
 
-  it.each([[[200, 400]], [[0, 0, 0]], [[-1, 400, 400]], [[20_001, 400, 400]]])(
+  test.each([[[200, 400]], [[0, 0, 0]], [[-1, 400, 400]], [[20_001, 400, 400]]])(
     'refuses %p',
     (weights) => {
       expect(() => captureWeighing(draft, weights)).toThrow(
@@ -44,23 +44,23 @@ describe('captureWeighing', () => {
 });
 
 describe('editing', () => {
-  it('returns a captured weighing to draft with its values', () => {
+  test('returns a captured weighing to draft with its values', () => {
     expect(beginEditing(captured)).toMatchObject({ state: 'draft', readings: captured.readings });
   });
 
-  it.each([{ gross: 201 }, { tare: 1 }])('flags the change %p', (patch) => {
+  test.each([{ gross: 201 }, { tare: 1 }])('flags the change %p', (patch) => {
     expect(editReading(beginEditing(captured), noseId, patch).manuallyEdited).toBe(true);
   });
 
-  it('does not flag a value that is typed again unchanged', () => {
+  test('does not flag a value that is typed again unchanged', () => {
     expect(editReading(beginEditing(captured), noseId, { gross: 200 }).manuallyEdited).toBe(false);
   });
 
-  it('clears the flag when every point is recaptured from scales', () => {
+  test('clears the flag when every point is recaptured from scales', () => {
     expect(captureWeighing(reopenWeighing(edited), [200, 400, 400]).manuallyEdited).toBe(false);
   });
 
-  it('keeps the flag when a recaptured point is typed', () => {
+  test('keeps the flag when a recaptured point is typed', () => {
     expect(
       captureWeighing(setReadingSource(edited, noseId, 'manual'), [200, 400, 400]).manuallyEdited,
     ).toBe(true);
@@ -68,26 +68,26 @@ describe('editing', () => {
 });
 
 describe('reopening', () => {
-  it('clears scale values and keeps typed ones', () => {
+  test('clears scale values and keeps typed ones', () => {
     const mixed = captureWeighing(setReadingSource(draft, noseId, 'manual'), [200, 400, 400]);
     expect(getGrossWeights(reopenWeighing(mixed))).toEqual([200, null, null]);
   });
 
-  it('does not happen on a visit to an earlier step', () => {
+  test('does not happen on a visit to an earlier step', () => {
     expect(setStep(captured, 'live')).toBe(captured);
   });
 
-  it('happens when a tare changes outside Edit values', () => {
+  test('happens when a tare changes outside Edit values', () => {
     expect(updateReading(captured, noseId, { tare: 2 }).state).toBe('draft');
   });
 
-  it('does not happen when a typed point changes, so the scale values stay', () => {
+  test('does not happen when a typed point changes, so the scale values stay', () => {
     const mixed = captureWeighing(setReadingSource(draft, noseId, 'manual'), [200, 400, 400]);
     const changed = finishEditing(updateReading(mixed, noseId, { gross: 201 }));
     expect(getGrossWeights(changed)).toEqual([201, 400, 400]);
   });
 
-  it('never turns a scale value into a typed one', () => {
+  test('never turns a scale value into a typed one', () => {
     expect(setReadingSource(captured, noseId, 'manual').readings[0].gross).toBeNull();
   });
 });
@@ -95,7 +95,7 @@ describe('reopening', () => {
 describe('assignScale', () => {
   const tared = updateReading(assignScale(draft, noseId, 'A'), noseId, { tare: 2 });
 
-  it('takes the scale from the point that had it', () => {
+  test('takes the scale from the point that had it', () => {
     expect(assignScale(tared, leftId, 'A').readings.map(({ scaleId }) => scaleId)).toEqual([
       null,
       'A',
@@ -103,11 +103,11 @@ describe('assignScale', () => {
     ]);
   });
 
-  it('resets the tare when the scale changes', () => {
+  test('resets the tare when the scale changes', () => {
     expect(assignScale(tared, noseId, 'B').readings[0].tare).toBe(0);
   });
 
-  it.each([
+  test.each([
     ['B', 0],
     ['A', 2],
     [null, 2],
@@ -115,24 +115,24 @@ describe('assignScale', () => {
     expect(nameTypedScale(tared, noseId, scaleId).readings[0].tare).toBe(expected);
   });
 
-  it('keeps the tare when the same scale is chosen again', () => {
+  test('keeps the tare when the same scale is chosen again', () => {
     expect(assignScale(tared, noseId, 'A').readings[0].tare).toBe(2);
   });
 });
 
 describe('markSaved', () => {
-  it('refuses a draft', () => {
+  test('refuses a draft', () => {
     expect(() => markSaved(draft)).toThrow('has state "draft"');
   });
 
-  it('refuses corrections that leave no weight', () => {
+  test('refuses corrections that leave no weight', () => {
     const corrections = [buildCorrection({ amount: { type: 'weight', weight: 1000 } })];
     expect(() => markSaved(buildCapturedWeighing(undefined, undefined, { corrections }))).toThrow(
       'leave no weight',
     );
   });
 
-  it.each([
+  test.each([
     ['reopenWeighing', reopenWeighing],
     ['beginEditing', beginEditing],
     ['captureWeighing', (weighing) => captureWeighing(weighing, [1, 1, 1])],
@@ -143,7 +143,7 @@ describe('markSaved', () => {
   });
 });
 
-it.each([
+test.each([
   ['scale readings alone', false, captured],
   ['one typed point', true, setReadingSource(draft, noseId, 'manual')],
   ['an edited value', true, edited],

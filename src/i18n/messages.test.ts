@@ -35,27 +35,27 @@ function listKeyPatterns() {
     .map((pattern) => new RegExp(`^${pattern}$`));
 }
 
-it.each([
+test.each([
   ['French', fr],
   ['Turkish', tr],
 ])('%s messages take the parameters of the English ones', (_name, messages) => {
   expect(listPlaceholders(messages)).toEqual(listPlaceholders(en));
 });
 
-it('has no message that the source never uses', () => {
+test('has no message that the source never uses', () => {
   const patterns = listKeyPatterns();
   const keys = listMessages(en).map(([key]) => key);
   expect(keys.filter((key) => !patterns.some((pattern) => pattern.test(key)))).toEqual([]);
 });
 
-it.each([
+test.each([
   ['en', '0 corrections'],
   ['fr', '0 correction'],
 ])('pluralises 0 by the rule of %s', (language, expected) => {
   expect(getTranslator(language)('corrections.count', { count: 0 })).toBe(expected);
 });
 
-it('keeps French punctuation on the line of its word', () => {
+test('keeps French punctuation on the line of its word', () => {
   const breakingSpace = /[^\u00A0\u202F][:;?!»](\s|$)|«[^\u00A0\u202F]/;
   expect(listMessages(fr).filter(([, text]) => breakingSpace.test(text))).toEqual([]);
 });

@@ -13,14 +13,14 @@ beforeEach(async () => {
 });
 
 describe('guardStorageSpace', () => {
-  it('does not start a write on a full disk', async () => {
+  test('does not start a write on a full disk', async () => {
     const write = jest.fn();
     files.setAvailableBytes(0);
     await expect(guardStorageSpace(files, 'write', write)).rejects.toThrow(StorageFullError);
     expect(write).not.toHaveBeenCalled();
   });
 
-  it('attributes a failure to a disk that filled during the write', async () => {
+  test('attributes a failure to a disk that filled during the write', async () => {
     async function fillDiskAndFail() {
       files.setAvailableBytes(0);
       throw new Error('Write failed');
@@ -30,7 +30,7 @@ describe('guardStorageSpace', () => {
     );
   });
 
-  it('passes on any other failure', async () => {
+  test('passes on any other failure', async () => {
     const failure = new Error('Write failed');
     await expect(guardStorageSpace(files, 'write', () => Promise.reject(failure))).rejects.toBe(
       failure,
@@ -39,14 +39,14 @@ describe('guardStorageSpace', () => {
 });
 
 describe('storeFile', () => {
-  it('leaves nothing behind when the source is empty', async () => {
+  test('leaves nothing behind when the source is empty', async () => {
     await expect(storeFile(files, writeCacheFile('a.jpg', new Uint8Array()), PATH)).rejects.toThrow(
       'missing or empty',
     );
     expect(files.getFileSize(PATH)).toBeNull();
   });
 
-  it('keeps a file that is already at the path', async () => {
+  test('keeps a file that is already at the path', async () => {
     files.putFile(PATH, Uint8Array.of(1, 2));
     await expect(storeFile(files, writeCacheFile('a.jpg', Uint8Array.of(3)), PATH)).rejects.toThrow(
       'already exists',

@@ -10,9 +10,9 @@ const pressSave = () => act(async () => fireEvent.press(screen.getByRole('button
 
 beforeEach(() => jest.useFakeTimers());
 
-it('ignores presses until the promise of its handler settles', async () => {
+test('ignores presses until the promise of its handler settles', async () => {
   let resolveSave = () => {};
-  const onPress = jest.fn(() => new Promise<void>((resolve) => (resolveSave = resolve)));
+  const onPress = jest.fn(() => new Promise((resolve) => (resolveSave = resolve)));
   render(<Button label="Save" onPress={onPress} />);
   await pressSave();
   await pressSave();
@@ -23,7 +23,7 @@ it('ignores presses until the promise of its handler settles', async () => {
   expect(onPress).toHaveBeenCalledTimes(2);
 });
 
-it.each(['isDisabled', 'isLoading'])('cannot be pressed with %s', async (propName) => {
+test.each(['isDisabled', 'isLoading'])('cannot be pressed with %s', async (propName) => {
   const onPress = jest.fn();
   render(<Button label="Save" onPress={onPress} {...{ [propName]: true }} />);
   await pressSave();
@@ -31,7 +31,7 @@ it.each(['isDisabled', 'isLoading'])('cannot be pressed with %s', async (propNam
   expect(onPress).not.toHaveBeenCalled();
 });
 
-it.each([
+test.each([
   [new StorageFullError('write'), /storage is full/],
   [new Error('SQLITE_IOERR'), /did not work/],
 ])('shows the rejection "%s" in the words of the user', async (error, message) => {

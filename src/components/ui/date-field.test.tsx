@@ -1,5 +1,4 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import type { ComponentProps } from 'react';
 
 import { ServicesContext } from '@/services/services-context';
 
@@ -8,7 +7,7 @@ import { DateField } from './date-field';
 
 const DATE = new Date(2020, 0, 10, 9, 30);
 
-async function renderField(props: Partial<ComponentProps<typeof DateField>>) {
+async function renderField(props) {
   render(
     <ServicesContext value={await createTestServices()}>
       <DateField label="From" mode="date" value={null} onChange={jest.fn()} {...props} />
@@ -16,7 +15,7 @@ async function renderField(props: Partial<ComponentProps<typeof DateField>>) {
   );
 }
 
-it('reports the picked date and unmounts the picker', async () => {
+test('reports the picked date and unmounts the picker', async () => {
   const onChange = jest.fn();
   await renderField({ onChange });
   fireEvent.press(screen.getByRole('button', { name: 'From' }));
@@ -25,13 +24,13 @@ it('reports the picked date and unmounts the picker', async () => {
   expect(screen.queryByTestId('date-picker')).toBeNull();
 });
 
-it('opens an empty field on a date within its range', async () => {
+test('opens an empty field on a date within its range', async () => {
   await renderField({ maximumDate: DATE.getTime() });
   fireEvent.press(screen.getByRole('button', { name: 'From' }));
   expect(screen.getByTestId('date-picker')).toHaveProp('value', DATE);
 });
 
-it('clears an optional date', async () => {
+test('clears an optional date', async () => {
   const onClear = jest.fn();
   await renderField({ value: DATE.getTime(), onClear });
   fireEvent.press(screen.getByRole('button', { name: 'Clear From' }));

@@ -16,7 +16,7 @@ const TEMPLATES = [
 ];
 
 /** Returns a mock that receives the dialog's answer. */
-function openDialog(open: () => Promise<unknown>) {
+function openDialog(open) {
   const onAnswer = jest.fn();
   act(() => void open().then(onAnswer));
   return onAnswer;
@@ -31,7 +31,7 @@ beforeEach(() => {
   );
 });
 
-it.each([
+test.each([
   ['Delete', true],
   ['Cancel', false],
 ])('answers a confirmation closed by %s with %s', async (label, expectedAnswer) => {
@@ -41,14 +41,14 @@ it.each([
   expect(screen.queryByText(CONFIRMATION.title)).toBeNull();
 });
 
-it('cancels on the Android back button', async () => {
+test('cancels on the Android back button', async () => {
   const onAnswer = openDialog(() => confirmAction(CONFIRMATION));
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
   await advanceTime(500);
   expect(onAnswer).toHaveBeenCalledWith(false);
 });
 
-it('cancels an open dialog when another is requested', async () => {
+test('cancels an open dialog when another is requested', async () => {
   const onFirstAnswer = openDialog(() => confirmAction(CONFIRMATION));
   const onSecondAnswer = openDialog(() => confirmAction(CONFIRMATION));
   await pressControl('Delete');
@@ -56,14 +56,14 @@ it('cancels an open dialog when another is requested', async () => {
   expect(onSecondAnswer).toHaveBeenCalledWith(true);
 });
 
-it('answers an action list with the value of the pressed action', async () => {
+test('answers an action list with the value of the pressed action', async () => {
   const onAnswer = openDialog(() => chooseAction({ title: 'Template', actions: TEMPLATES }));
   await pressControl('152');
   expect(onAnswer).toHaveBeenCalledWith('c152');
 });
 
-it('keeps a prompt open until its text is valid', async () => {
-  const validate = async (text: string) => (text === 'Cessna' ? 'This brand exists.' : null);
+test('keeps a prompt open until its text is valid', async () => {
+  const validate = async (text) => (text === 'Cessna' ? 'This brand exists.' : null);
   const onAnswer = openDialog(() =>
     promptText({ title: 'Add brand', label: 'Name', confirmLabel: 'Add', validate }),
   );
@@ -76,7 +76,7 @@ it('keeps a prompt open until its text is valid', async () => {
   expect(onAnswer).toHaveBeenCalledWith('Jodel');
 });
 
-it('searches options by group and label, without case or accents', async () => {
+test('searches options by group and label, without case or accents', async () => {
   const onAnswer = openDialog(() => pickOption({ title: 'Template', options: TEMPLATES }));
   fireEvent.changeText(screen.getByLabelText('Search'), 'REGENT robin');
   expect(screen.queryByText('152')).toBeNull();
@@ -84,7 +84,7 @@ it('searches options by group and label, without case or accents', async () => {
   expect(onAnswer).toHaveBeenCalledWith('dr400');
 });
 
-it('offers every option again after a search without matches', async () => {
+test('offers every option again after a search without matches', async () => {
   openDialog(() => pickOption({ title: 'Template', options: TEMPLATES }));
   fireEvent.changeText(screen.getByLabelText('Search'), 'Boeing');
   await pressControl('Show all');

@@ -3,10 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { Figure } from './figure';
 
-const getFontSize = (text: string) =>
-  StyleSheet.flatten(screen.getByText(text).props.style).fontSize;
+const getFontSize = (text) => StyleSheet.flatten(screen.getByText(text).props.style).fontSize;
 
-it('shrinks a large value to the width that it is given, but not its unit', () => {
+test('shrinks a large value to the width that it is given, but not its unit', () => {
   render(<Figure size="tile" value="12,046.55" unit="kg" />);
   const [valueFontSize, unitFontSize] = [getFontSize('12,046.55 kg'), getFontSize('kg')];
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 116 } } });
@@ -14,7 +13,7 @@ it('shrinks a large value to the width that it is given, but not its unit', () =
   expect(getFontSize('kg')).toBe(unitFontSize);
 });
 
-it('shows a dash and no unit for a missing value', () => {
+test('shows a dash and no unit for a missing value', () => {
   render(<Figure value={null} unit="kg" />);
   expect(screen.getByText('–')).toBeOnTheScreen();
 });

@@ -39,14 +39,14 @@ function renderForm() {
   return onSubmit;
 }
 
-it('submits typed numbers, and null for an optional blank', async () => {
+test('submits typed numbers, and null for an optional blank', async () => {
   const onSubmit = renderForm();
   await fillField('Tare', '4,5');
   await pressControl('Save');
   expect(onSubmit).toHaveBeenCalledWith({ operator: '', arm: null, tare: 4.5 });
 });
 
-it('refuses unparseable text in an optional field', async () => {
+test('refuses unparseable text in an optional field', async () => {
   const onSubmit = renderForm();
   await fillField('Arm', '1.2.3');
   await pressControl('Save');
@@ -54,7 +54,7 @@ it('refuses unparseable text in an optional field', async () => {
   expect(screen.getByLabelText('Arm')).toHaveDisplayValue('1.2.3');
 });
 
-it('refuses a cleared required field instead of restoring its default', async () => {
+test('refuses a cleared required field instead of restoring its default', async () => {
   const onSubmit = renderForm();
   await fillField('Tare', '');
   await pressControl('Save');
@@ -62,7 +62,7 @@ it('refuses a cleared required field instead of restoring its default', async ()
   expect(screen.getByText('This is required.')).toBeOnTheScreen();
 });
 
-it('clears unparseable text when the form is reset', async () => {
+test('clears unparseable text when the form is reset', async () => {
   renderForm();
   await fillField('Arm', 'a');
   await fillField('Arm', 'ab');
@@ -70,7 +70,7 @@ it('clears unparseable text when the form is reset', async () => {
   expect(screen.getByLabelText('Arm')).toHaveDisplayValue('');
 });
 
-it('keeps overlong text and names the limit', async () => {
+test('keeps overlong text and names the limit', async () => {
   renderForm();
   await fillField('Operator', 'x'.repeat(121));
   await pressControl('Save');
@@ -78,7 +78,7 @@ it('keeps overlong text and names the limit', async () => {
   expect(screen.getByLabelText('Operator')).toHaveDisplayValue('x'.repeat(121));
 });
 
-it('never shows an untranslated zod message', async () => {
+test('never shows an untranslated zod message', async () => {
   renderForm();
   await fillField('Arm', '101');
   await pressControl('Save');

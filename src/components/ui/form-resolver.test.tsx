@@ -9,18 +9,18 @@ const resolveForm = createFormResolver(
   }),
 );
 
-it('returns the parsed values of a valid form', () => {
+test('returns the parsed values of a valid form', () => {
   expect(resolveForm({ name: ' Robin ', points: [] })).toEqual({
     values: { name: 'Robin', points: [] },
     errors: {},
   });
 });
 
-it('gives a field its first issue', () => {
+test('gives a field its first issue', () => {
   expect(resolveForm({ name: '', points: [] }).errors.name.message).toBe('required');
 });
 
-it('nests the issue of an array item under its index', () => {
+test('nests the issue of an array item under its index', () => {
   const { errors } = resolveForm({ name: 'Robin', points: [{ arm: 1 }, { arm: NaN }] });
   expect(errors.points).toEqual([
     undefined,

@@ -1,25 +1,21 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import type { FigureFormat } from '@/domain/format-quantity';
+import { QuantityField } from './quantity-field';
 
-import { QuantityField, type QuantityFieldProps } from './quantity-field';
-
-const METRIC: FigureFormat = {
+const METRIC = {
   language: 'en',
   decimals: 1,
   storedUnitSystem: 'metric',
   displayUnitSystem: 'metric',
 };
-const IMPERIAL: FigureFormat = { ...METRIC, displayUnitSystem: 'imperial' };
-const FRENCH: FigureFormat = { ...METRIC, language: 'fr' };
-
-type Props = Partial<QuantityFieldProps> & { initialValue?: number };
+const IMPERIAL = { ...METRIC, displayUnitSystem: 'imperial' };
+const FRENCH = { ...METRIC, language: 'fr' };
 
 /** Passes each change back as `value`, unless the test supplies `value` itself. */
-function renderField(initialProps: Props = {}) {
+function renderField(initialProps = {}) {
   const onChange = jest.fn();
-  function Parent({ initialValue, ...props }: Props) {
+  function Parent({ initialValue, ...props }) {
     const [value, setValue] = useState(initialValue ?? null);
     return (
       <QuantityField
@@ -38,22 +34,22 @@ function renderField(initialProps: Props = {}) {
   render(<Parent {...initialProps} />);
   return {
     onChange,
-    setProps: (props: Props) => screen.rerender(<Parent {...initialProps} {...props} />),
+    setProps: (props) => screen.rerender(<Parent {...initialProps} {...props} />),
   };
 }
 
 const getInput = () => screen.getByLabelText('Arm');
 
-it('offers Done above the decimal keypad, which has no return key on iOS', () => {
+test('offers Done above the decimal keypad, which has no return key on iOS', () => {
   renderField();
   expect(getInput()).toHaveProp('inputAccessoryViewButtonLabel', 'Done');
 });
-const setText = (text: string) => fireEvent.changeText(getInput(), text);
-const typeKey = (key: string) => setText(getInput().props.value + key);
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+const setText = (text) => fireEvent.changeText(getInput(), text);
+const typeKey = (key) => setText(getInput().props.value + key);
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 describe('typing', () => {
-  it('reads 4, a comma and 5 typed one key at a time, and never rewrites the text', () => {
+  test('reads 4, a comma and 5 typed one key at a time, and never rewrites the text', () => {
     const { onChange } = renderField();
     const texts = [...'4,5'].map((key) => {
       typeKey(key);
@@ -63,25 +59,25 @@ describe('typing', () => {
     expect(onChange).toHaveBeenLastCalledWith(4.5, true);
   });
 
-  it('reads a pasted number that contains a zero-width space', () => {
+  test('reads a pasted number that contains a zero-width space', () => {
     const { onChange } = renderField();
     setText('12\u200B00');
     expect(onChange).toHaveBeenLastCalledWith(1200, true);
   });
 
-  it('reports a blank as missing, not as 0', () => {
+  test('reports a blank as missing, not as 0', () => {
     const { onChange } = renderField({ initialValue: 12 });
     setText('');
     expect(onChange).toHaveBeenLastCalledWith(null, true);
   });
 
-  it('converts the typed value to stored units', () => {
+  test('converts the typed value to stored units', () => {
     const { onChange } = renderField({ format: IMPERIAL });
     setText('10');
     expect(onChange).toHaveBeenLastCalledWith(254, true);
   });
 
-  it('keeps the text when the parent returns earlier values late', () => {
+  test('keeps the text when the parent returns earlier values late', () => {
     const { setProps } = renderField({ value: null });
     [...'45,0'].forEach(typeKey);
     setProps({ value: 4 });
@@ -90,14 +86,14 @@ describe('typing', () => {
     expect(getInput()).toHaveDisplayValue('45,0');
   });
 
-  it('uses the decimal keypad', () => {
+  test('uses the decimal keypad', () => {
     renderField();
     expect(getInput()).toHaveProp('keyboardType', 'decimal-pad');
   });
 });
 
 describe('bad text', () => {
-  it.each([
+  test.each([
     ['12 kg', 'Type the number only, with no letters or symbols.'],
     ['1.2.3', 'Check the decimal mark and the thousands separators.'],
     ['.', 'The digits are missing.'],
@@ -110,14 +106,14 @@ describe('bad text', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
-  it('shows its own parse error instead of the error prop', () => {
+  test('shows its own parse error instead of the error prop', () => {
     renderField({ error: 'This is required.' });
     expect(screen.getByText('This is required.')).toBeOnTheScreen();
     setText('1.2.3');
     expect(screen.queryByText('This is required.')).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['1000', 1000],
     ['1.000', 1],
   ])('offers %s for the ambiguous "1,000"', (candidate, expectedValue) => {
@@ -129,14 +125,14 @@ describe('bad text', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
-  it('keeps unparseable text when the units change', () => {
+  test('keeps unparseable text when the units change', () => {
     const { setProps } = renderField({ initialValue: 12 });
     setText('1.2.3');
     setProps({ format: IMPERIAL });
     expect(getInput()).toHaveDisplayValue('1.2.3');
   });
 
-  it('still flags ambiguous text after a switch to a language that could read it', () => {
+  test('still flags ambiguous text after a switch to a language that could read it', () => {
     const { setProps } = renderField();
     setText('1,000');
     setProps({ format: FRENCH });
@@ -145,7 +141,7 @@ describe('bad text', () => {
 });
 
 describe('outside changes', () => {
-  it('converts the text when the units are switched and back, without calling onChange', () => {
+  test('converts the text when the units are switched and back, without calling onChange', () => {
     const { onChange, setProps } = renderField({ initialValue: 820 });
     setProps({ format: IMPERIAL });
     expect(getInput()).toHaveDisplayValue('32.283');
@@ -157,20 +153,20 @@ describe('outside changes', () => {
     expect(onChange).not.toHaveBeenCalled();
   });
 
-  it('converts typed text when the units are switched', () => {
+  test('converts typed text when the units are switched', () => {
     const { setProps } = renderField();
     setText('254');
     setProps({ format: IMPERIAL });
     expect(getInput()).toHaveDisplayValue('10');
   });
 
-  it('takes the decimal mark of a new language', () => {
+  test('takes the decimal mark of a new language', () => {
     const { setProps } = renderField({ initialValue: 1.125 });
     setProps({ format: FRENCH });
     expect(getInput()).toHaveDisplayValue('1,125');
   });
 
-  it('replaces unparseable text with a value that is set from outside', () => {
+  test('replaces unparseable text with a value that is set from outside', () => {
     const { setProps } = renderField({ value: null });
     setText('abc');
     setProps({ value: 3768 });
@@ -178,14 +174,14 @@ describe('outside changes', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
-  it('shows an outside value that equals one typed on the way', () => {
+  test('shows an outside value that equals one typed on the way', () => {
     const { setProps } = renderField();
     [...'45'].forEach(typeKey);
     setProps({ value: 4 });
     expect(getInput()).toHaveDisplayValue('4');
   });
 
-  it('shows a restored value that was typed again without a change', () => {
+  test('shows a restored value that was typed again without a change', () => {
     const { setProps } = renderField({ value: 4 });
     setText('45');
     setText('4');
@@ -196,7 +192,7 @@ describe('outside changes', () => {
 });
 
 describe('the sign control', () => {
-  it('negates the value and restores it', () => {
+  test('negates the value and restores it', () => {
     const { onChange } = renderField({ isSigned: true, initialValue: 6.8 });
     pressButton('Change sign');
     expect(onChange).toHaveBeenLastCalledWith(-6.8, true);
@@ -204,7 +200,7 @@ describe('the sign control', () => {
     expect(onChange).toHaveBeenLastCalledWith(6.8, true);
   });
 
-  it('works on an empty field, with no error before the digits follow', () => {
+  test('works on an empty field, with no error before the digits follow', () => {
     const { onChange } = renderField({ isSigned: true });
     pressButton('Change sign');
     fireEvent(getInput(), 'focus');
@@ -213,7 +209,7 @@ describe('the sign control', () => {
     expect(onChange).toHaveBeenLastCalledWith(-6.8, true);
   });
 
-  it.each([
+  test.each([
     [' -5', 5],
     ['+5', -5],
     ['\u200B−5', 5],

@@ -4,10 +4,10 @@ import { useSettings } from '@/store/settings';
 
 import { Text } from './text';
 
-it.each([
+test.each([
   ['tr', 'LİMİT'],
   ['en', 'LIMIT'],
-] as const)('capitalises a label by the rules of %s', (language, expectedText) => {
+])('capitalises a label by the rules of %s', (language, expectedText) => {
   useSettings.setState({ language });
   render(<Text variant="label">limit</Text>);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();

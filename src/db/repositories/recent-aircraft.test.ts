@@ -10,11 +10,11 @@ async function listAfterWeighing(registrations, text = '') {
   return listRecentAircraft(database, text).map(({ registration }) => registration);
 }
 
-it('lists each aircraft once, by its last weighing', async () => {
+test('lists each aircraft once, by its last weighing', async () => {
   expect(await listAfterWeighing(['F-GXYZ', 'TC-ABC', 'FGXYZ'])).toEqual(['FGXYZ', 'TC-ABC']);
 });
 
-it('lists the last five', async () => {
+test('lists the last five', async () => {
   expect(await listAfterWeighing(['N1', 'N2', 'N3', 'N4', 'N5', 'N6'])).toEqual([
     'N6',
     'N5',
@@ -24,6 +24,6 @@ it('lists the last five', async () => {
   ]);
 });
 
-it('treats a wildcard in the typed text as text', async () => {
+test('treats a wildcard in the typed text as text', async () => {
   expect(await listAfterWeighing(['TC/İ%_1', 'TC/IAB1'], 'i%_')).toEqual(['TC/İ%_1']);
 });

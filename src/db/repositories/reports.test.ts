@@ -1,7 +1,6 @@
 import { createTestDatabase } from '../../../dev/testing/create-test-database';
 import { storeReportRows } from '../../../dev/testing/store-records';
 import { buildCorrection } from '../../../dev/testing/weighing-builders';
-import type { Database } from '../database';
 import { corrections, photos, readings, reports, results, weighings } from '../schema';
 import {
   deleteReportRows,
@@ -12,7 +11,7 @@ import {
   raiseReportCounter,
 } from './reports';
 
-let database: Database;
+let database;
 
 beforeEach(async () => {
   database = await createTestDatabase();

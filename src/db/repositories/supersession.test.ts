@@ -1,11 +1,10 @@
 import { createTestDatabase } from '../../../dev/testing/create-test-database';
 import { storeReportRows } from '../../../dev/testing/store-records';
-import type { Database } from '../database';
 import { listRecentAircraft } from './recent-aircraft';
 import { listRecentReports } from './report-list';
 import { deleteReportRows, findPreviousReport, findRelatedReports } from './reports';
 
-let database: Database;
+let database;
 
 beforeEach(async () => {
   database = await createTestDatabase();

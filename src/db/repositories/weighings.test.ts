@@ -24,7 +24,7 @@ beforeEach(async () => {
 const storeSavedWeighing = () =>
   storeWeighing(database, buildCapturedWeighing(undefined, undefined, { state: 'saved' }));
 
-it('reads back a weighing whole, unrounded and in order', () => {
+test('reads back a weighing whole, unrounded and in order', () => {
   const weighing = buildCapturedWeighing(undefined, [0.1 + 0.2, 400 / 3, 400], {
     corrections: [buildCorrection({ id: 'b' }), buildCorrection({ id: 'a' })],
     photos: [{ id: 'photo', fileUri: 'photos/photo.jpg', takenAt: 1 }],
@@ -33,7 +33,7 @@ it('reads back a weighing whole, unrounded and in order', () => {
   expect(findWeighing(database, weighing.id)).toEqual(weighing);
 });
 
-it('stores the net weight of a reading', () => {
+test('stores the net weight of a reading', () => {
   const weighing = buildCapturedWeighing();
   weighing.readings[0].tare = 2.5;
   storeWeighing(database, weighing);
@@ -42,7 +42,7 @@ it('stores the net weight of a reading', () => {
   ).toBe(197.5);
 });
 
-it('lists unfinished weighings, newest first', () => {
+test('lists unfinished weighings, newest first', () => {
   const older = storeWeighing(database, buildDraft(undefined, { createdAt: 1 }));
   const newer = storeWeighing(
     database,
@@ -52,7 +52,7 @@ it('lists unfinished weighings, newest first', () => {
   expect(listUnfinishedWeighings(database)).toEqual([newer, older]);
 });
 
-it('keeps the stored weighing when an update fails half-way', () => {
+test('keeps the stored weighing when an update fails half-way', () => {
   const weighing = storeWeighing(database);
   const duplicateIds = (stored) => ({
     ...stored,
@@ -62,7 +62,7 @@ it('keeps the stored weighing when an update fails half-way', () => {
   expect(findWeighing(database, weighing.id)).toEqual(weighing);
 });
 
-it('refuses to store a figure that is not a number', () => {
+test('refuses to store a figure that is not a number', () => {
   const { id } = storeWeighing(database);
   expect(() =>
     updateWeighing(database, id, (stored) => ({
@@ -72,20 +72,20 @@ it('refuses to store a figure that is not a number', () => {
   ).toThrow('arm');
 });
 
-it('refuses to update a saved weighing', () => {
+test('refuses to update a saved weighing', () => {
   const { id } = storeSavedWeighing();
   expect(() => updateWeighing(database, id, (stored) => ({ ...stored, remarks: 'Later' }))).toThrow(
     'read-only',
   );
 });
 
-it('does not discard a saved weighing', () => {
+test('does not discard a saved weighing', () => {
   const weighing = storeSavedWeighing();
   deleteUnfinishedWeighing(database, weighing.id);
   expect(findWeighing(database, weighing.id)).toEqual(weighing);
 });
 
-it('deletes the readings with their weighing', () => {
+test('deletes the readings with their weighing', () => {
   deleteUnfinishedWeighing(database, storeWeighing(database).id);
   expect(database.select().from(readings).all()).toEqual([]);
 });

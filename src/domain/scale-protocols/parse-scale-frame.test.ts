@@ -9,7 +9,7 @@ import { PROTOCOLS_BY_ID } from './protocols';
 
 const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 2000 };
 
-const stripTerminators = (frame: string) => frame.replace(/[\r\n]/g, '');
+const stripTerminators = (frame) => frame.replace(/[\r\n]/g, '');
 
 const encodedFrames = fc
   .record({

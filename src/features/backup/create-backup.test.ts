@@ -26,7 +26,7 @@ import { createBackup } from './create-backup';
 import { planBackup } from './plan-backup';
 import { TaskCancelledError } from './task';
 
-async function createInstallationWithReports(reportCount: number) {
+async function createInstallationWithReports(reportCount) {
   const installation = await createInstallation();
   const template = buildTemplate();
   const reports = Array.from({ length: reportCount }, () =>

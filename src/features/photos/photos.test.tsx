@@ -11,7 +11,7 @@ import { advanceTime, renderApp } from '../../../dev/testing/render-app';
 import { decodeTestImage } from '../../../dev/testing/test-image';
 import { buildCapturedWeighing } from '../../../dev/testing/weighing-builders';
 
-async function pressControls(...names: string[]) {
+async function pressControls(...names) {
   for (const name of names) await pressControl(name);
 }
 
@@ -32,13 +32,13 @@ async function renderResult(photoCount = 0) {
   return {
     services,
     weighingId: weighing.id,
-    getPhotos: () => findWeighing(database, weighing.id)!.photos,
+    getPhotos: () => findWeighing(database, weighing.id).photos,
     listFiles: () => services.files.listFiles('photos'),
   };
 }
 
 describe('taking a photo', () => {
-  it.each([
+  test.each([
     [
       { width: 3024, height: 4032 },
       { width: 1200, height: 1600 },
@@ -56,18 +56,18 @@ describe('taking a photo', () => {
     const { services, getPhotos } = await renderResult();
     await pressControls('Add photo', 'Take photo', 'Use photo');
     expect(screen.getByText('1 of 3')).toBeOnTheScreen();
-    const storedBytes = services.files.readFile(`photos/${getPhotos()[0]!.id}.jpg`);
+    const storedBytes = services.files.readFile(`photos/${getPhotos()[0].id}.jpg`);
     expect(decodeTestImage(storedBytes)).toEqual({ format: 'jpeg', ...expectedSize });
   });
 
-  it('stores nothing for a retaken picture', async () => {
+  test('stores nothing for a retaken picture', async () => {
     const { listFiles } = await renderResult();
     await pressControls('Add photo', 'Take photo', 'Retake');
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
     expect(listFiles()).toEqual([]);
   });
 
-  it('adds one photo for a double tap on Use photo', async () => {
+  test('adds one photo for a double tap on Use photo', async () => {
     const { getPhotos } = await renderResult();
     await pressControls('Add photo', 'Take photo');
     const button = screen.getByRole('button', { name: 'Use photo' });
@@ -77,7 +77,7 @@ describe('taking a photo', () => {
     expect(getPhotos()).toHaveLength(1);
   });
 
-  it('opens one camera for a double tap on Add photo', async () => {
+  test('opens one camera for a double tap on Add photo', async () => {
     await renderResult();
     const button = screen.getByRole('button', { name: 'Add photo' });
     fireEvent.press(button);
@@ -87,7 +87,7 @@ describe('taking a photo', () => {
     expect(screen.getByText('0 of 3')).toBeOnTheScreen();
   });
 
-  it('offers no fourth photo', async () => {
+  test('offers no fourth photo', async () => {
     const { weighingId } = await renderResult(3);
     expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
     act(() => router.push(`/weighing/${weighingId}/camera`));
@@ -96,7 +96,7 @@ describe('taking a photo', () => {
 });
 
 describe('camera permission', () => {
-  it('explains a refusal and returns to the result without a photo', async () => {
+  test('explains a refusal and returns to the result without a photo', async () => {
     fakeCamera.promptResult = 'denied';
     await renderResult();
     await pressControls('Add photo');
@@ -105,7 +105,7 @@ describe('camera permission', () => {
     expect(screen.getByRole('button', { name: 'Save report' })).toBeEnabled();
   });
 
-  it('asks again while the system allows it', async () => {
+  test('asks again while the system allows it', async () => {
     fakeCamera.promptResult = 'denied';
     await renderResult();
     await pressControls('Add photo');
@@ -114,7 +114,7 @@ describe('camera permission', () => {
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
-  it('opens the system settings, and shows the viewfinder once access is granted there', async () => {
+  test('opens the system settings, and shows the viewfinder once access is granted there', async () => {
     fakeCamera.permission = 'blocked';
     const { services } = await renderResult();
     await pressControls('Add photo', 'Open Settings');
@@ -126,7 +126,7 @@ describe('camera permission', () => {
 });
 
 describe('failures', () => {
-  it('offers Retry when the camera does not start', async () => {
+  test('offers Retry when the camera does not start', async () => {
     fakeCamera.mountErrorMessage = 'Camera is in use';
     await renderResult();
     await pressControls('Add photo');
@@ -136,7 +136,7 @@ describe('failures', () => {
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
-  it('reports a capture that resolves without a file', async () => {
+  test('reports a capture that resolves without a file', async () => {
     fakeCamera.isWriteFailing = true;
     await renderResult();
     await pressControls('Add photo', 'Take photo');
@@ -144,7 +144,7 @@ describe('failures', () => {
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
-  it('keeps the picture when storage is full, and stores it once there is room', async () => {
+  test('keeps the picture when storage is full, and stores it once there is room', async () => {
     const { services, getPhotos } = await renderResult();
     await pressControls('Add photo', 'Take photo');
     services.files.setAvailableBytes(0);
@@ -155,7 +155,7 @@ describe('failures', () => {
     expect(getPhotos()).toHaveLength(1);
   });
 
-  it('leaves no file when the row cannot be written', async () => {
+  test('leaves no file when the row cannot be written', async () => {
     const { services, listFiles } = await renderResult();
     await pressControls('Add photo', 'Take photo');
     services.sqliteClient.execSync('PRAGMA query_only = ON');
@@ -166,14 +166,14 @@ describe('failures', () => {
 });
 
 describe('removing a photo', () => {
-  it('deletes its row and its file after confirmation', async () => {
+  test('deletes its row and its file after confirmation', async () => {
     const { listFiles } = await renderResult(2);
     await pressControls('Photo 1', 'Remove photo', 'Remove');
     expect(screen.getByText('1 of 3')).toBeOnTheScreen();
     expect(listFiles()).toEqual(['photos/photo-1.jpg']);
   });
 
-  it('keeps the photo when the user cancels', async () => {
+  test('keeps the photo when the user cancels', async () => {
     const { getPhotos } = await renderResult(1);
     await pressControls('Photo 1', 'Remove photo', 'Cancel');
     expect(getPhotos()).toHaveLength(1);

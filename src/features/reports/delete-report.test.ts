@@ -7,7 +7,7 @@ import { writeReportCopy } from './write-report-copy';
 
 const logoUri = 'logos/a.png';
 
-let context: TestReportContext;
+let context;
 
 beforeEach(async () => {
   context = await createInstallation();

@@ -9,7 +9,7 @@ import { buildCapturedWeighing } from '../../../dev/testing/weighing-builders';
 import { deleteReport } from './delete-report';
 import { rebuildPdf } from './rebuild-pdf';
 
-let context: TestReportContext;
+let context;
 
 beforeEach(async () => {
   context = await createInstallation();

@@ -2,8 +2,6 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { deleteReportRows, findReport } from '@/db/repositories/reports';
 import { listUnfinishedWeighings } from '@/db/repositories/weighings';
-import type { SavedReport } from '@/domain/report';
-import type { Settings } from '@/domain/settings';
 
 import { extractHtmlText } from '../../../dev/testing/extract-html-text';
 import { pressControl } from '../../../dev/testing/interactions';
@@ -11,11 +9,9 @@ import { saveTestReport, storeReportRows } from '../../../dev/testing/store-reco
 import { renderApp } from '../../../dev/testing/render-app';
 import { buildTemplate } from '../../../dev/testing/weighing-builders';
 
-type Prepare = (context: Omit<TestReportContext, 'settings'>) => SavedReport | Promise<SavedReport>;
-
 const EARLIER_TIME = new Date(2022, 2, 3).getTime();
 
-function openReport(prepare: Prepare = saveTestReport, settings?: Partial<Settings>) {
+function openReport(prepare = saveTestReport, settings) {
   return renderApp({ prepare, settings, url: ({ report }) => `/reports/${report.id}` });
 }
 

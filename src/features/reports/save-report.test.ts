@@ -15,7 +15,7 @@ import { deleteReport } from './delete-report';
 import { RENDER_TIMEOUT_MS } from './render-queue';
 import { saveReport } from './save-report';
 
-let context: TestReportContext;
+let context;
 
 beforeEach(async () => {
   context = await createInstallation();
@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-function runDuringNextRender(action: () => void) {
+function runDuringNextRender(action) {
   const { renderPdf } = context.services;
   jest.spyOn(context.services, 'renderPdf').mockImplementationOnce((document) => {
     action();
@@ -31,7 +31,7 @@ function runDuringNextRender(action: () => void) {
   });
 }
 
-function expectNothingSaved(weighingId: string) {
+function expectNothingSaved(weighingId) {
   expect(findReportId(context.database, weighingId)).toBeNull();
   expect(context.services.files.listFiles('')).toEqual([]);
 }
@@ -104,7 +104,7 @@ describe('report numbers', () => {
 });
 
 describe('a failed save', () => {
-  const FAULTS: [string, () => unknown][] = [
+  const FAULTS = [
     [
       'the render fails',
       () =>
@@ -173,7 +173,7 @@ describe('a failed save', () => {
     expectNothingSaved(id);
   });
 
-  const CHANGES: [string, (weighingId: string) => unknown][] = [
+  const CHANGES = [
     ['the weighing is discarded', (id) => deleteUnfinishedWeighing(context.database, id)],
     ['the weighing is reopened', (id) => updateWeighing(context.database, id, beginEditing)],
     [

@@ -1,16 +1,15 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { listScales, saveScale } from '@/db/repositories/scales';
-import type { Scale } from '@/domain/scale';
 
-import { createFakeScale, type FakeScale } from '../../../dev/fake-scales';
+import { createFakeScale } from '../../../dev/fake-scales';
 import { pressControl } from '../../../dev/testing/interactions';
 import { advanceTime, renderApp } from '../../../dev/testing/render-app';
 import { buildRememberedScale } from '../../../dev/testing/scale-builders';
 
 const HOST_LABEL = 'IP address or host name';
 
-function renderAddScale(overrides: Partial<FakeScale> = {}, remembered: Scale[] = []) {
+function renderAddScale(overrides = {}, remembered = []) {
   return renderApp({
     url: '/settings/scales/add',
     settings: { unitSystem: 'imperial' },

@@ -1,13 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listScales, saveScale } from '@/db/repositories/scales';
-import type { Scale } from '@/domain/scale';
 
 import { fillField, getButton, pressControl } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/render-app';
 import { buildRememberedScale } from '../../../dev/testing/scale-builders';
 
-function renderScaleList(scales: Scale[] = [buildRememberedScale(0)], url = '/settings/scales') {
+function renderScaleList(scales = [buildRememberedScale(0)], url = '/settings/scales') {
   return renderApp({
     url,
     prepare: ({ database }) => scales.forEach((scale) => saveScale(database, scale)),

@@ -1,16 +1,15 @@
-import type { ScaleEvent, ScaleLink, ScaleSample } from '@/services/scale-link';
 import { useSettings } from '@/store/settings';
 
 import { setAppState } from '../../../dev/testing/app-state';
 import { useLiveScales } from './live-scales';
 import { ScaleMonitor } from './scale-monitor';
 
-const SAMPLE: ScaleSample = { weight: 512, unit: 'lb', isStable: true, mode: 'gross' };
+const SAMPLE = { weight: 512, unit: 'lb', isStable: true, mode: 'gross' };
 
-let listeners: Map<string, (event: ScaleEvent) => void>;
-let link: ScaleLink;
-let monitor: ScaleMonitor;
-let releaseScale: () => void;
+let listeners;
+let link;
+let monitor;
+let releaseScale;
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -31,9 +30,9 @@ beforeEach(() => {
 afterEach(() => monitor.stopAllScales());
 
 const getLiveScale = () => useLiveScales.getState().A;
-const emitEvent = (event: ScaleEvent) => listeners.get('A')?.(event);
+const emitEvent = (event) => listeners.get('A')?.(event);
 
-function streamSamples(durationMs: number, overrides: Partial<ScaleSample> = {}) {
+function streamSamples(durationMs, overrides = {}) {
   emitEvent({ type: 'sample', sample: { ...SAMPLE, ...overrides } });
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 200) {
     jest.advanceTimersByTime(200);
@@ -75,7 +74,7 @@ test('a scale that never answers is connecting for 2 s, then lost', () => {
   expect(getLiveScale()).toEqual({ status: 'lost' });
 });
 
-test.each(['overload', 'underload'] as const)('%s removes the weight at once', (type) => {
+test.each(['overload', 'underload'])('%s removes the weight at once', (type) => {
   streamSamples(2000);
   emitEvent({ type });
   expect(getLiveScale()).toEqual({ status: type });

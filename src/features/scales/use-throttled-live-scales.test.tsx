@@ -3,7 +3,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { setLiveScale } from './live-scales';
 import { useThrottledLiveScales } from './use-throttled-live-scales';
 
-const LIVE_SCALE = { status: 'live', weight: 1, unit: 'kg', isStable: true, isNet: false } as const;
+const LIVE_SCALE = { status: 'live', weight: 1, unit: 'kg', isStable: true, isNet: false };
 
 function renderThrottled() {
   jest.useFakeTimers();
@@ -19,7 +19,7 @@ test('delivers the latest of several weights in one refresh', () => {
   expect(result.current.A).toMatchObject({ weight: 3 });
 });
 
-test.each([{ status: 'lost' } as const, { ...LIVE_SCALE, isStable: false }, undefined])(
+test.each([{ status: 'lost' }, { ...LIVE_SCALE, isStable: false }, undefined])(
   'delivers %j at once',
   (liveScale) => {
     const result = renderThrottled();

@@ -11,7 +11,7 @@ import { decodeTestImage, encodeTestImage } from '../../../dev/testing/test-imag
 const OLD_LOGO = 'logos/old.png';
 const WIDE_IMAGE = encodeTestImage({ format: 'jpeg', width: 3000, height: 1000 });
 
-async function renderWithLogo(pickedBytes?: Uint8Array) {
+async function renderWithLogo(pickedBytes) {
   const app = await renderApp({
     url: '/settings',
     settings: { logoUri: OLD_LOGO },
@@ -21,16 +21,16 @@ async function renderWithLogo(pickedBytes?: Uint8Array) {
   return { ...app, listLogos: () => app.services.files.listFiles('logos') };
 }
 
-it('stores a picked image as a bounded PNG under a new name, and deletes the old one', async () => {
+test('stores a picked image as a bounded PNG under a new name, and deletes the old one', async () => {
   const { services, listLogos } = await renderWithLogo(WIDE_IMAGE);
   await pressControl('Change logo');
-  const logoUri = useSettings.getState().logoUri!;
+  const logoUri = useSettings.getState().logoUri;
   expect(listLogos()).toEqual([logoUri]);
   const storedImage = decodeTestImage(services.files.readFile(logoUri));
   expect(storedImage).toEqual({ format: 'png', width: 600, height: 200 });
 });
 
-it('keeps the old file while a saved report refers to it', async () => {
+test('keeps the old file while a saved report refers to it', async () => {
   const { database, listLogos } = await renderWithLogo(WIDE_IMAGE);
   storeReportRows(database);
   database.update(reports).set({ logoUri: OLD_LOGO }).run();
@@ -39,14 +39,14 @@ it('keeps the old file while a saved report refers to it', async () => {
   expect(listLogos()).toHaveLength(2);
 });
 
-it('changes nothing when the picker is cancelled', async () => {
+test('changes nothing when the picker is cancelled', async () => {
   await renderWithLogo();
   await pressControl('Change logo');
   expect(useSettings.getState().logoUri).toBe(OLD_LOGO);
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-it.each([
+test.each([
   ['is not an image', 16, /could not be read as an image/],
   ['is over 20 MB', 21 * 1024 * 1024, /Choose an image under 20 MB/],
 ])('keeps the logo and names the cause when the file %s', async (_, byteCount, message) => {
@@ -56,7 +56,7 @@ it.each([
   expect(listLogos()).toEqual([OLD_LOGO]);
 });
 
-it('keeps the logo when storage is full', async () => {
+test('keeps the logo when storage is full', async () => {
   const { services } = await renderWithLogo(WIDE_IMAGE);
   services.files.setAvailableBytes(0);
   await pressControl('Change logo');
@@ -64,14 +64,14 @@ it('keeps the logo when storage is full', async () => {
   expect(useSettings.getState().logoUri).toBe(OLD_LOGO);
 });
 
-it('leaves no new file when the setting cannot be stored', async () => {
+test('leaves no new file when the setting cannot be stored', async () => {
   const { services, listLogos } = await renderWithLogo(WIDE_IMAGE);
   jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('I/O error'));
   await pressControl('Change logo');
   expect(listLogos()).toEqual([OLD_LOGO]);
 });
 
-it('removes the logo and its file after confirmation', async () => {
+test('removes the logo and its file after confirmation', async () => {
   const { listLogos } = await renderWithLogo();
   await pressControl('Remove logo');
   await pressControl('Remove');

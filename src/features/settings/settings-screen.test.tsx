@@ -7,9 +7,9 @@ import { fillField } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/render-app';
 
 const renderSettings = () => renderApp({ url: '/settings' });
-const selectOption = (name: string) => userEvent.press(screen.getByRole('radio', { name }));
+const selectOption = (name) => userEvent.press(screen.getByRole('radio', { name }));
 
-it('updates the example as the units and the decimal places change', async () => {
+test('updates the example as the units and the decimal places change', async () => {
   await renderSettings();
   expect(screen.getByText('752.4 kg')).toBeOnTheScreen();
   await selectOption('Imperial');
@@ -18,14 +18,14 @@ it('updates the example as the units and the decimal places change', async () =>
   expect(screen.getByText('1,659 lb')).toBeOnTheScreen();
 });
 
-it('changes the language at once', async () => {
+test('changes the language at once', async () => {
   await renderSettings();
   await selectOption('Français');
   expect(screen.getByRole('heading', { name: 'Réglages' })).toBeOnTheScreen();
   expect(screen.getByText('752,4 kg')).toBeOnTheScreen();
 });
 
-it('overrides the system appearance', async () => {
+test('overrides the system appearance', async () => {
   await renderSettings();
   await selectOption('Dark');
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
@@ -33,7 +33,7 @@ it('overrides the system appearance', async () => {
   });
 });
 
-it('keeps choices and text after a restart', async () => {
+test('keeps choices and text after a restart', async () => {
   const app = await renderSettings();
   await selectOption('4 s');
   await selectOption('US Letter');
@@ -44,13 +44,13 @@ it('keeps choices and text after a restart', async () => {
   expect(screen.getByLabelText('Company name')).toHaveDisplayValue('A & B "Air"');
 });
 
-it('keeps a trailing space while the user types', async () => {
+test('keeps a trailing space while the user types', async () => {
   await renderSettings();
   await fillField('Company name', 'Air ');
   expect(screen.getByLabelText('Company name')).toHaveDisplayValue('Air ');
 });
 
-it('refuses an overlong name at its field and keeps the text', async () => {
+test('refuses an overlong name at its field and keeps the text', async () => {
   await renderSettings();
   await fillField('Company name', 'x'.repeat(121));
   fireEvent(screen.getByLabelText('Company name'), 'blur');
@@ -58,7 +58,7 @@ it('refuses an overlong name at its field and keeps the text', async () => {
   expect(useSettings.getState().companyName).toBe('');
 });
 
-it('reverts a choice that cannot be stored, and says so', async () => {
+test('reverts a choice that cannot be stored, and says so', async () => {
   const { services } = await renderSettings();
   jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('I/O error'));
   await selectOption('Imperial');
@@ -66,7 +66,7 @@ it('reverts a choice that cannot be stored, and says so', async () => {
   expect(screen.getByRole('radio', { name: 'Metric' })).toBeChecked();
 });
 
-it('keeps text that cannot be stored, with the error at its field', async () => {
+test('keeps text that cannot be stored, with the error at its field', async () => {
   const { services } = await renderSettings();
   jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('I/O error'));
   await fillField('Licence number', 'FR.66.0000');

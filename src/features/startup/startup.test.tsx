@@ -14,7 +14,7 @@ jest.mock('expo-splash-screen', () => {
   };
 });
 
-it('holds the splash screen until start-up has finished', async () => {
+test('holds the splash screen until start-up has finished', async () => {
   const services = await createTestServices();
   const { openDatabase } = services;
   const { getIsHeld } = jest.requireMock('expo-splash-screen');
@@ -27,7 +27,7 @@ it('holds the splash screen until start-up has finished', async () => {
   expect([wasHeld, getIsHeld()]).toEqual([true, false]);
 });
 
-it('shows an error when the database does not open, and starts on Retry', async () => {
+test('shows an error when the database does not open, and starts on Retry', async () => {
   const services = await createTestServices();
   jest.spyOn(services, 'openDatabase').mockRejectedValueOnce(new Error('disk I/O error'));
   await startApp(services);
@@ -37,7 +37,7 @@ it('shows an error when the database does not open, and starts on Retry', async 
   expect(screen.getByRole('button', { name: 'New weighing' })).toBeOnTheScreen();
 });
 
-it('asks for an app update when the database is from a newer version', async () => {
+test('asks for an app update when the database is from a newer version', async () => {
   const services = await createTestServices();
   await createTestDatabase(services);
   services.sqliteClient.execSync('UPDATE __drizzle_migrations SET created_at = created_at + 1');
@@ -45,7 +45,7 @@ it('asks for an app update when the database is from a newer version', async () 
   expect(screen.getByText(/saved by a newer version of Aplomb/)).toBeOnTheScreen();
 });
 
-it('leads from an unknown link to Home', async () => {
+test('leads from an unknown link to Home', async () => {
   const app = await renderApp({ url: '/no-such-page' });
   await pressControl('Go to Home');
   expect(app.getPathname()).toBe('/');

@@ -13,7 +13,7 @@ import { LoopbackNetwork } from '../../../dev/testing/scales/loopback-network';
 const POINTS = ['Nose wheel', 'Left main wheel', 'Right main wheel'];
 const TIME_STEP_MS = 50;
 
-let network: LoopbackNetwork;
+let network;
 
 beforeEach(() => {
   network = new LoopbackNetwork();
@@ -25,7 +25,7 @@ afterEach(async () => {
 });
 
 /** The clock is fake and the sockets are real, so each step also lets bytes cross the loopback. */
-async function runNetwork(durationMs: number) {
+async function runNetwork(durationMs) {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TIME_STEP_MS) {
     await advanceTime(TIME_STEP_MS);
     await act(async () => {

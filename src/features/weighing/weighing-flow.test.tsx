@@ -21,7 +21,7 @@ async function typeWeights() {
     await fillField(`${point} weight`, ['512', '573', '573'][index]);
 }
 
-it.each([
+test.each([
   ['from scales', readFromScales],
   ['by typing', typeWeights],
 ])('takes a Cessna 172S weighed %s from Home to a shared report', async (_name, enterWeights) => {

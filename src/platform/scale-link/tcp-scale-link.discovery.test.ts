@@ -1,19 +1,15 @@
-import type { Service } from 'react-native-zeroconf';
-
-import type { DiscoveryEvent, PermissionState } from '@/services/scale-link';
-
 import { FakeSocket } from '../../../dev/testing/scales/fake-socket';
 import { buildService, FakeZeroconf } from '../../../dev/testing/scales/fake-zeroconf';
 import { TcpScaleLink } from './tcp-scale-link';
 
-const PENDING_PERMISSION = new Promise<PermissionState>(() => {});
+const PENDING_PERMISSION = new Promise(() => {});
 const ADDRESS = { host: '127.0.0.1', port: 10001 };
 
 beforeEach(() => jest.useFakeTimers());
 
-function startDiscovery(services: Service[] = [], permission = PENDING_PERMISSION) {
+function startDiscovery(services = [], permission = PENDING_PERMISSION) {
   const zeroconf = new FakeZeroconf(services, permission);
-  const sockets: FakeSocket[] = [];
+  const sockets = [];
   const link = new TcpScaleLink(
     (options) => {
       const socket = new FakeSocket(options);
@@ -22,7 +18,7 @@ function startDiscovery(services: Service[] = [], permission = PENDING_PERMISSIO
     },
     () => zeroconf,
   );
-  const events: DiscoveryEvent[] = [];
+  const events = [];
   const stopDiscovery = link.discover((event) => events.push(event));
   return { link, zeroconf, sockets, events, stopDiscovery };
 }
@@ -97,7 +93,7 @@ test('a typed address of an announced scale is that scale', () => {
   expect(link.addScale({ ...ADDRESS, protocol: null })).toBe('24-0117');
 });
 
-test.each(['granted', 'denied', 'unknown'] as const)('reports permission %s', async (state) => {
+test.each(['granted', 'denied', 'unknown'])('reports permission %s', async (state) => {
   const { events } = startDiscovery([], Promise.resolve(state));
   await jest.advanceTimersByTimeAsync(0);
   expect(events).toEqual([{ type: 'permission', state }]);

@@ -1,16 +1,13 @@
 import { setImmediate as waitForIo } from 'node:timers/promises';
 
-import type { DiscoveryEvent, ScaleEvent } from '@/services/scale-link';
-
-import type { SimulatedScaleOptions } from '../../../dev/simulator/simulated-scale';
 import { LoopbackNetwork } from '../../../dev/testing/scales/loopback-network';
 
 const FRAME = 'ST,GS,+00412.5kg\r\n';
 const TIME_STEP_MS = 10;
 const MAX_STEP_COUNT = 20_000;
 
-let network: LoopbackNetwork;
-let unsubscribes: (() => void)[];
+let network;
+let unsubscribes;
 
 // The sockets are real and the clock is not, so that timeouts and backoff take no real time.
 beforeEach(() => {
@@ -24,7 +21,7 @@ afterEach(async () => {
   await network.stopScales();
 });
 
-async function waitUntil(isDone: () => boolean, timeStepMs = TIME_STEP_MS) {
+async function waitUntil(isDone, timeStepMs = TIME_STEP_MS) {
   for (let step = 0; !isDone(); step += 1) {
     if (step === MAX_STEP_COUNT) throw new Error(`Timed out waiting until ${isDone}`);
     await waitForIo();
@@ -32,18 +29,18 @@ async function waitUntil(isDone: () => boolean, timeStepMs = TIME_STEP_MS) {
   }
 }
 
-function subscribeScale(scaleId: string) {
-  const events: ScaleEvent[] = [];
+function subscribeScale(scaleId) {
+  const events = [];
   const unsubscribe = network.link.subscribe(scaleId, (event) => events.push(event));
   unsubscribes.push(unsubscribe);
   const getWeights = () =>
     events.flatMap((event) => (event.type === 'sample' ? [event.sample.weight] : []));
-  const countStates = (state: string) =>
+  const countStates = (state) =>
     events.filter((event) => event.type === 'connection' && event.state === state).length;
   return { events, getWeights, countStates, unsubscribe };
 }
 
-async function connectScale(options: SimulatedScaleOptions) {
+async function connectScale(options) {
   const scale = await network.startScale({ serialNumber: 'A1', ...options });
   const { host, port, protocol } = scale;
   const subscription = subscribeScale(network.link.addScale({ id: 'A1', host, port, protocol }));
@@ -58,14 +55,14 @@ async function connectRawScale() {
   return connection;
 }
 
-describe.each(['sma', 'mtSics', 'stGs'] as const)('a %s scale', (protocol) => {
-  test.each(['kg', 'lb', 'g', 't'] as const)('delivers its weight in %s', async (unit) => {
+describe.each(['sma', 'mtSics', 'stGs'])('a %s scale', (protocol) => {
+  test.each(['kg', 'lb', 'g', 't'])('delivers its weight in %s', async (unit) => {
     const { events, getWeights } = await connectScale({ protocol, unit, load: 12 });
     await waitUntil(() => getWeights().length >= 3);
     expect(events.at(-1)).toMatchObject({ sample: { weight: 12, unit, isStable: true } });
   });
 
-  test.each(['overload', 'underload'] as const)('reports %s with no weight', async (range) => {
+  test.each(['overload', 'underload'])('reports %s with no weight', async (range) => {
     const { events, getWeights } = await connectScale({ protocol, load: 512, range });
     await waitUntil(() => events.some(({ type }) => type === range));
     expect(getWeights()).toEqual([]);
@@ -91,7 +88,7 @@ describe.each(['sma', 'mtSics', 'stGs'] as const)('a %s scale', (protocol) => {
   });
 });
 
-describe.each(['sma', 'mtSics'] as const)('zeroing a %s scale', (protocol) => {
+describe.each(['sma', 'mtSics'])('zeroing a %s scale', (protocol) => {
   test.each([
     [false, 'done', 0],
     [true, 'refused', 3],
@@ -107,7 +104,7 @@ describe.each(['sma', 'mtSics'] as const)('zeroing a %s scale', (protocol) => {
 
 test('reassembles a frame that is split at any byte', async () => {
   const { scale, getWeights } = await connectRawScale();
-  const socket = network.sockets[0]!;
+  const socket = network.sockets[0];
   for (let index = 1; index < FRAME.length; index += 1) {
     for (const chunk of [FRAME.slice(0, index), FRAME.slice(index)]) {
       const expectedByteCount = socket.bytesRead + chunk.length;
@@ -161,10 +158,10 @@ test('keeps trying while connections are refused, and reads the restarted scale'
   expect(getWeights()).toEqual([573]);
 });
 
-test.each(['sma', 'mtSics'] as const)(
+test.each(['sma', 'mtSics'])(
   'another %s serial number at a remembered address is another scale',
   async (protocol) => {
-    const discoveries: DiscoveryEvent[] = [];
+    const discoveries = [];
     unsubscribes.push(network.link.discover((event) => discoveries.push(event)));
     const remembered = await connectScale({ protocol, load: 512, serialNumber: 'B2' });
     await waitUntil(() => discoveries.some(({ type }) => type === 'found'));
@@ -176,20 +173,17 @@ test.each(['sma', 'mtSics'] as const)(
   },
 );
 
-test.each(['sma', 'mtSics'] as const)(
-  'reads a %s scale with no serial number',
-  async (protocol) => {
-    const { getWeights } = await connectScale({ protocol, load: 512, serialNumber: null });
-    await waitUntil(() => getWeights().length > 0);
-    expect(getWeights()).toEqual([512]);
-  },
-);
+test.each(['sma', 'mtSics'])('reads a %s scale with no serial number', async (protocol) => {
+  const { getWeights } = await connectScale({ protocol, load: 512, serialNumber: null });
+  await waitUntil(() => getWeights().length > 0);
+  expect(getWeights()).toEqual([512]);
+});
 
 test.each([
   ['a polled device of unknown protocol', 'sma', null],
   ['a streaming device of unknown protocol', 'stGs', null],
   ['an ST/GS indicator', 'stGs', 'stGs'],
-] as const)('writes nothing to %s, even on zero', async (_title, protocol, known) => {
+])('writes nothing to %s, even on zero', async (_title, protocol, known) => {
   const scale = await network.startScale({ protocol, load: 512 });
   const scaleId = network.link.addScale({ host: scale.host, port: scale.port, protocol: known });
   const { countStates, getWeights } = subscribeScale(scaleId);

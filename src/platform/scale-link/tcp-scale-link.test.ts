@@ -1,15 +1,12 @@
-import type { ScaleProtocolId } from '@/domain/scale';
-import type { ScaleEvent } from '@/services/scale-link';
-
 import { FakeSocket } from '../../../dev/testing/scales/fake-socket';
 import { FakeZeroconf } from '../../../dev/testing/scales/fake-zeroconf';
 import { TcpScaleLink } from './tcp-scale-link';
 
 const WEIGHT_FRAME = 'S S      200.0 kg\r\n';
 
-let sockets: FakeSocket[];
-let events: ScaleEvent[];
-let link: TcpScaleLink;
+let sockets;
+let events;
+let link;
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -24,11 +21,11 @@ beforeEach(() => {
   );
 });
 
-const getLastSocket = () => sockets.at(-1)!;
-const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
+const getLastSocket = () => sockets.at(-1);
+const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 const listSamples = () => events.filter(({ type }) => type === 'sample');
 
-function subscribeScale(id = 'A1', port = 10001, protocol: ScaleProtocolId = 'mtSics') {
+function subscribeScale(id = 'A1', port = 10001, protocol = 'mtSics') {
   link.addScale({ id, host: '127.0.0.1', port, protocol });
   return link.subscribe(id, (event) => events.push(event));
 }
@@ -131,7 +128,7 @@ describe('an open session', () => {
     expect(socket.writes).toEqual(['I4\r\n', 'SI\r\n', 'SI\r\n']);
   });
 
-  test.each(['end', 'error', 'close'] as const)('writes nothing after %s', async (event) => {
+  test.each(['end', 'error', 'close'])('writes nothing after %s', async (event) => {
     const { socket } = await openSession();
     const zeroResult = link.zero('A1');
     socket.closeFromPeer(event);

@@ -1,7 +1,3 @@
-import type { SavedReport } from '@/domain/report';
-import type { TemplateSnapshot } from '@/domain/template';
-import type { Weighing } from '@/domain/weighing';
-
 import { buildCessnaReport } from '../../../../dev/pdf-cases/sample-reports';
 import { extractHtmlText } from '../../../../dev/testing/extract-html-text';
 import { buildSavedReport } from '../../../../dev/testing/report-builders';
@@ -13,20 +9,15 @@ import {
   buildTemplate,
 } from '../../../../dev/testing/weighing-builders';
 import { buildReportHtml } from './build-report-html';
-import type { CopyOptions } from './report-document';
 
 const NO_IMAGES = { logo: null, photos: [] };
 const MANUAL_VALUES = 'Values entered/edited manually';
 
-function getText(savedReport: SavedReport, copy: CopyOptions | null = null) {
+function getText(savedReport, copy = null) {
   return extractHtmlText(buildReportHtml(savedReport, NO_IMAGES, copy));
 }
 
-function getPlainText(
-  template: Partial<TemplateSnapshot>,
-  weighing: Partial<Weighing> = {},
-  grossWeights?: number[],
-) {
+function getPlainText(template, weighing = {}, grossWeights) {
   return getText(
     buildSavedReport(buildCapturedWeighing(buildTemplate(template), grossWeights, weighing)),
   );
@@ -79,7 +70,7 @@ describe('a full report', () => {
   test.each([
     ['fr', 'Masse à vide 1 658,5 lb Centre de gravité 40,09 in'],
     ['tr', 'Boş ağırlık 1.658,5 lb Ağırlık merkezi 40,09 in'],
-  ] as const)('prints its labels and figures in %s', (language, expected) => {
+  ])('prints its labels and figures in %s', (language, expected) => {
     expect(getText(buildCessnaReport({ language }))).toContain(expected);
   });
 
@@ -108,7 +99,7 @@ describe('manual values', () => {
   test('are flagged for one typed point among scale readings', () => {
     const { readings } = buildCapturedWeighing();
     const mixedReadings = readings.map((reading, index) =>
-      index === 1 ? { ...reading, source: 'manual' as const } : reading,
+      index === 1 ? { ...reading, source: 'manual' } : reading,
     );
     expect(getPlainText({}, { readings: mixedReadings })).toContain(MANUAL_VALUES);
   });

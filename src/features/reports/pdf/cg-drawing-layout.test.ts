@@ -1,14 +1,12 @@
 import fc from 'fast-check';
 
-import type { SavedReport } from '@/domain/report';
-
 import { buildCessnaReport, buildCustomReport } from '../../../../dev/pdf-cases/sample-reports';
 import { layOutCgDrawing } from './cg-drawing-layout';
 import { createReportDocument } from './report-document';
 
 const WIDTH = 523;
 
-function layOutReport(savedReport: SavedReport) {
+function layOutReport(savedReport) {
   return layOutCgDrawing(
     createReportDocument(savedReport, { logo: null, photos: [] }, null),
     WIDTH,

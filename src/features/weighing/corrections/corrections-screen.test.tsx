@@ -24,13 +24,13 @@ const openCaptured = (route, overrides) =>
   openWeighing(buildCapturedWeighing(template, [512, 731.5, 733], overrides), { route });
 
 describe('proposals on Result', () => {
-  it('leave full tanks "As weighed", with no useful load, until one is applied', async () => {
+  test('leave full tanks "As weighed", with no useful load, until one is applied', async () => {
     await openCaptured('result', { fuelState: 'full' });
     expect(screen.getByText('AS WEIGHED')).toBeOnTheScreen();
     expect(screen.queryByText('USEFUL LOAD')).not.toBeOnTheScreen();
   });
 
-  it('give the empty weight and useful load once the fuel type is chosen', async () => {
+  test('give the empty weight and useful load once the fuel type is chosen', async () => {
     await openCaptured('result', { fuelState: 'full' });
     await pressControl('Avgas');
     expect(screen.getByText('EMPTY WEIGHT')).toBeOnTheScreen();
@@ -38,13 +38,13 @@ describe('proposals on Result', () => {
       expect(screen.getByText(figure)).toBeOnTheScreen();
   });
 
-  it('add the unusable fuel to drained tanks', async () => {
+  test('add the unusable fuel to drained tanks', async () => {
     await openCaptured('result', { fuelState: 'drained' });
     await pressControl('Add it');
     expect(screen.getByText('1,994.5 lb')).toBeOnTheScreen();
   });
 
-  it('leave the volume of partial fuel blank', async () => {
+  test('leave the volume of partial fuel blank', async () => {
     await openCaptured('result', { fuelState: 'partial' });
     await pressControl('Enter the figures');
     expect(screen.getByLabelText('Volume')).toHaveDisplayValue('');
@@ -53,7 +53,7 @@ describe('proposals on Result', () => {
 });
 
 describe('the list', () => {
-  it('names a fuel removal that a changed fuel state leaves over', async () => {
+  test('names a fuel removal that a changed fuel state leaves over', async () => {
     await openCaptured('corrections', {
       fuelState: 'full',
       corrections: [buildCorrection({ kind: 'usableFuel' })],
@@ -65,7 +65,7 @@ describe('the list', () => {
     ).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['full', 'Partial'],
     ['partial', 'Full'],
     ['drained', 'Partial'],
@@ -80,7 +80,7 @@ describe('the list', () => {
     expect(app.getStored()).toMatchObject({ fuelState: label.toLowerCase(), corrections: [item] });
   });
 
-  it('keeps the fuel state and its removal when the user cancels the change', async () => {
+  test('keeps the fuel state and its removal when the user cancels the change', async () => {
     const stored = { fuelState: 'full', corrections: [buildCorrection({ kind: 'usableFuel' })] };
     const app = await openCaptured('corrections', stored);
     await pressControl('Partial', 'radio');
@@ -88,13 +88,13 @@ describe('the list', () => {
     expect(app.getStored()).toMatchObject(stored);
   });
 
-  it('keeps a fuel removal that was entered before the fuel state was set', async () => {
+  test('keeps a fuel removal that was entered before the fuel state was set', async () => {
     await openCaptured('corrections', { corrections: [buildCorrection({ kind: 'usableFuel' })] });
     await pressControl('Partial', 'radio');
     expect(screen.getByText('EMPTY WEIGHT')).toBeOnTheScreen();
   });
 
-  it('takes no more than 30 corrections', async () => {
+  test('takes no more than 30 corrections', async () => {
     await openCaptured('corrections', {
       corrections: Array.from({ length: 30 }, () => buildCorrection()),
     });
@@ -102,7 +102,7 @@ describe('the list', () => {
     expect(screen.getByText('A weighing holds at most 30 corrections.')).toBeOnTheScreen();
   });
 
-  it('deletes a correction after confirmation', async () => {
+  test('deletes a correction after confirmation', async () => {
     const app = await openCaptured('corrections', {
       corrections: [buildCorrection({ label: 'Tow bar' })],
     });
@@ -121,7 +121,7 @@ describe('the form', () => {
     await pressControl('Save');
   }
 
-  it('stores an item', async () => {
+  test('stores an item', async () => {
     const app = await openCaptured('correction');
     await pressControl('Add', 'radio');
     await saveItem('6');
@@ -130,7 +130,7 @@ describe('the form', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['1976.5', 'This would leave the aircraft with no weight.'],
     ['-6', 'Enter more than 0. Remove or Add sets the sign.'],
     ['', 'This is required.'],
@@ -141,13 +141,13 @@ describe('the form', () => {
     expect(app.getStored().corrections).toEqual([]);
   });
 
-  it('has no default fuel type', async () => {
+  test('has no default fuel type', async () => {
     await openCaptured('correction?kind=usableFuel', { fuelState: 'full' });
     await pressControl('Save');
     expect(screen.getByText('Choose the fuel type.')).toBeOnTheScreen();
   });
 
-  it('stores an edited density', async () => {
+  test('stores an edited density', async () => {
     const app = await openCaptured('correction?kind=usableFuel', { fuelState: 'full' });
     await pressControl('Avgas', 'radio');
     await fillField('Density', '5.9');
@@ -159,7 +159,7 @@ describe('the form', () => {
     });
   });
 
-  it('refuses a density typed in the other units', async () => {
+  test('refuses a density typed in the other units', async () => {
     await openCaptured('correction?kind=usableFuel', { fuelState: 'full' });
     await pressControl('Avgas', 'radio');
     await fillField('Density', '0.72');
@@ -169,14 +169,14 @@ describe('the form', () => {
     ).toBeOnTheScreen();
   });
 
-  it('does not carry a fuel density over to oil', async () => {
+  test('does not carry a fuel density over to oil', async () => {
     await openCaptured('correction?kind=usableFuel', { fuelState: 'full' });
     await pressControl('Avgas', 'radio');
     await pressControl('Oil', 'radio');
     expect(screen.getByLabelText('Density')).toHaveDisplayValue('7.5');
   });
 
-  it('asks before typed text is lost', async () => {
+  test('asks before typed text is lost', async () => {
     await openCaptured('correction');
     await fillField('Description', 'Tow bar');
     await pressControl('Back');

@@ -32,13 +32,13 @@ describe('a new weighing', () => {
     return app;
   }
 
-  it('asks for a template', async () => {
+  test('asks for a template', async () => {
     await renderApp({ url: '/weighing/new' });
     await pressControl('Continue');
     expect(screen.getByText('Choose a template to continue.')).toBeOnTheScreen();
   });
 
-  it('fills in a recent aircraft', async () => {
+  test('fills in a recent aircraft', async () => {
     const app = await openWithKnownAircraft();
     await pressControl(/F-GXYZ/);
     expect(listUnfinishedWeighings(app.database)).toMatchObject([
@@ -46,7 +46,7 @@ describe('a new weighing', () => {
     ]);
   });
 
-  it('narrows the recent aircraft by the typed registration', async () => {
+  test('narrows the recent aircraft by the typed registration', async () => {
     await openWithKnownAircraft();
     await fillField('Registration', 'tca');
     expect(screen.getAllByText(/^(F-GXYZ|TC-ABC)$/).map(({ children }) => children[0])).toEqual([
@@ -54,7 +54,7 @@ describe('a new weighing', () => {
     ]);
   });
 
-  it('leaves no unfinished weighing when nothing was typed', async () => {
+  test('leaves no unfinished weighing when nothing was typed', async () => {
     const app = await openWeighing(buildDraft(undefined, { registration: '' }));
     await pressControl('Back');
     expect(app.getStored()).toBeNull();
@@ -62,20 +62,20 @@ describe('a new weighing', () => {
 });
 
 describe('details', () => {
-  it('requires a registration', async () => {
+  test('requires a registration', async () => {
     await openWeighing(buildDraft(undefined, { registration: '' }));
     await fillField('Registration', ' \u200B');
     await pressControl('Continue');
     expect(screen.getByText('Enter the registration.')).toBeOnTheScreen();
   });
 
-  it('stores a registration in capitals', async () => {
+  test('stores a registration in capitals', async () => {
     const app = await openWeighing(buildDraft());
     await fillField('Registration', ' tc-ain ');
     expect(app.getStored().registration).toBe('TC-AIN');
   });
 
-  it('keeps typed text across a restart', async () => {
+  test('keeps typed text across a restart', async () => {
     const app = await openWeighing(buildDraft());
     await fillField('Operator', 'A & B "Air"');
     await app.restart();
@@ -83,7 +83,7 @@ describe('details', () => {
     expect(screen.getByLabelText('Operator')).toHaveDisplayValue('A & B "Air"');
   });
 
-  it('names the limit of oversized remarks and keeps them', async () => {
+  test('names the limit of oversized remarks and keeps them', async () => {
     await openWeighing(buildDraft());
     await fillField('Remarks', 'x'.repeat(2001));
     await pressControl('Continue');
@@ -91,7 +91,7 @@ describe('details', () => {
     expect(screen.getByLabelText('Remarks')).toHaveDisplayValue('x'.repeat(2001));
   });
 
-  it('stores the chosen date and time', async () => {
+  test('stores the chosen date and time', async () => {
     const app = await openWeighing(buildDraft());
     const date = new Date(2026, 11, 24, 16, 30);
     await pressControl('Date and time');
@@ -100,7 +100,7 @@ describe('details', () => {
     expect(app.getStored().performedAt).toBe(date.getTime());
   });
 
-  it('closes the template picker before it asks about the change', async () => {
+  test('closes the template picker before it asks about the change', async () => {
     await openWeighing(buildCapturedWeighing(), { route: 'details' });
     await pressControl('Template');
     await fillField('Search brand or model', '172S');
@@ -111,7 +111,7 @@ describe('details', () => {
     expect(await screen.findByText('Change the template?')).toBeOnTheScreen();
   });
 
-  it('does not restore the old text of a form that stayed on the stack', async () => {
+  test('does not restore the old text of a form that stayed on the stack', async () => {
     const weighing = buildCapturedWeighing();
     const app = await openWeighing(weighing, { route: 'details' });
     act(() => router.push(`/weighing/${weighing.id}/result`));
@@ -123,7 +123,7 @@ describe('details', () => {
     expect(app.getStored()).toMatchObject({ registration: 'F-GXYA', serial: '2210' });
   });
 
-  it('returns to Result with the captured values', async () => {
+  test('returns to Result with the captured values', async () => {
     const app = await openWeighing(buildCapturedWeighing(), { route: 'details' });
     await fillField('Serial number', '2210');
     await pressControl('Continue');
@@ -133,7 +133,7 @@ describe('details', () => {
 });
 
 describe('arms', () => {
-  it('treats a blank arm as an error, not as 0', async () => {
+  test('treats a blank arm as an error, not as 0', async () => {
     const app = await openWeighing(buildDraft());
     await fillField('Nose wheel arm', '');
     await pressControl('Continue');
@@ -141,7 +141,7 @@ describe('arms', () => {
     expect(app.getStored().step).toBe('details');
   });
 
-  it('takes a negative arm without a minus key', async () => {
+  test('takes a negative arm without a minus key', async () => {
     const app = await openWeighing(buildDraft());
     await fillField('Nose wheel arm', '6.8');
     fireEvent.press(screen.getAllByText('±')[0]);
@@ -149,7 +149,7 @@ describe('arms', () => {
     expect(getArms(app)).toEqual([-6.8, 1000, 1000]);
   });
 
-  it('derives the arms from two measurements', async () => {
+  test('derives the arms from two measurements', async () => {
     const app = await openWeighing(buildDraftWithoutArms());
     await pressControl(/Arms from two measurements/);
     await fillField('Datum to main wheels', '828');
@@ -158,7 +158,7 @@ describe('arms', () => {
     expect(getArms(app)).toEqual([-830, 828, 828]);
   });
 
-  it('refuses a wheelbase of 0', async () => {
+  test('refuses a wheelbase of 0', async () => {
     await openWeighing(buildDraftWithoutArms());
     await pressControl(/Arms from two measurements/);
     await fillField('Wheelbase', '0');
@@ -166,18 +166,18 @@ describe('arms', () => {
     expect(screen.getByText('The wheelbase must be more than 0.')).toBeOnTheScreen();
   });
 
-  it('converts an arm typed in the display units once', async () => {
+  test('converts an arm typed in the display units once', async () => {
     const app = await openWeighing(buildDraft(undefined, { unitSystem: 'imperial' }));
     await fillField('Nose wheel arm', '10');
     expect(getArms(app)).toEqual([254, 1000, 1000]);
   });
 
-  it('warns of a nose wheel aft of the main wheels', async () => {
+  test('warns of a nose wheel aft of the main wheels', async () => {
     await openWeighing(buildDraft(buildTemplate({}, [1200, 1000, 1000])));
     expect(screen.getByText(/nose point is not forward/)).toBeOnTheScreen();
   });
 
-  it('restores the template arms', async () => {
+  test('restores the template arms', async () => {
     await openWeighing(buildDraft());
     await fillField('Nose wheel arm', '90');
     await pressControl('Use the template’s arms');

@@ -1,6 +1,6 @@
 import { arrangeTiles } from './arrange-tiles';
 
-it.each([
+test.each([
   [
     ['left', 'right', 'nose'],
     [['nose'], ['left', 'right']],

@@ -46,31 +46,31 @@ const getNoseTile = () => screen.getByTestId('tile-Nose wheel');
 const getTotals = () => screen.getByTestId('running-totals');
 
 describe('live values', () => {
-  it('shows the running total and CG', async () => {
+  test('shows the running total and CG', async () => {
     await openOnScales();
     expect(getTotals()).toHaveTextContent(/1,658\.0 lb.*38\.13 in/);
   });
 
-  it('captures pounds into a metric template', async () => {
+  test('captures pounds into a metric template', async () => {
     const app = await openOnScales({ unitSystem: 'metric' });
     await pressControl('Capture');
     expect(app.getStored().readings[0].gross).toBeCloseTo(512 / 2.20462, 1);
   });
 
-  it('announces that all scales are stable', async () => {
+  test('announces that all scales are stable', async () => {
     await openOnScales();
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
       'All scales are stable.',
     );
   });
 
-  it('disables Capture and says why while a scale is unstable', async () => {
+  test('disables Capture and says why while a scale is unstable', async () => {
     await changeNoseScale(await openOnScales(), { noiseRatio: LARGE_NOISE_RATIO });
     expect(getButton('Capture')).toBeDisabled();
     expect(screen.getByText('Nose wheel: waiting for a stable weight…')).toBeOnTheScreen();
   });
 
-  it('marks a scale in net mode', async () => {
+  test('marks a scale in net mode', async () => {
     await changeNoseScale(await openOnScales(), { isNet: true });
     expect(within(getNoseTile()).getByText('Net mode')).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ describe.each([
   ['Overload', { range: 'overload' }],
   ['Underload', { range: 'underload' }],
 ])('%s', (status, changes) => {
-  it('drops the last value from the tile, the total and Capture', async () => {
+  test('drops the last value from the tile, the total and Capture', async () => {
     await changeNoseScale(await openOnScales(), changes);
     expect(within(getNoseTile()).getByText(status)).toBeOnTheScreen();
     expect(getNoseTile()).not.toHaveTextContent(/512/);
@@ -91,14 +91,14 @@ describe.each([
 });
 
 describe('a lost scale', () => {
-  it('is announced', async () => {
+  test('is announced', async () => {
     await changeNoseScale(await openOnScales(), { isRunning: false });
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
       expect.stringContaining('Nose wheel: scale lost'),
     );
   });
 
-  it('can be captured again once it is back', async () => {
+  test('can be captured again once it is back', async () => {
     const app = await openOnScales();
     await changeNoseScale(app, { isRunning: false });
     await pressControl('Reconnect, Nose wheel');
@@ -106,7 +106,7 @@ describe('a lost scale', () => {
     expect(getButton('Capture')).toBeEnabled();
   });
 
-  it('can be replaced by a typed weight', async () => {
+  test('can be replaced by a typed weight', async () => {
     const app = await openOnScales();
     await changeNoseScale(app, { isRunning: false });
     await pressControl('Type it, Nose wheel');
@@ -121,7 +121,7 @@ describe('a lost scale', () => {
 });
 
 describe('zero and tare', () => {
-  it('takes a light load as tare without asking', async () => {
+  test('takes a light load as tare without asking', async () => {
     const app = await openOnScales();
     await changeNoseScale(app, { load: 5 });
     await chooseZeroTare(/Take the current weight/);
@@ -129,7 +129,7 @@ describe('zero and tare', () => {
     expect(getNoseTile()).toHaveTextContent(/512\.0 lb.*Tare 5\.0/);
   });
 
-  it.each([
+  test.each([
     [/Zero the empty scale/, 'Zero a loaded scale?'],
     [/Take the current weight/, 'Take this load as tare?'],
   ])('asks before %s under load', async (action, question) => {
@@ -138,7 +138,7 @@ describe('zero and tare', () => {
     expect(screen.getByText(question)).toBeOnTheScreen();
   });
 
-  it('resets the tare on zero', async () => {
+  test('resets the tare on zero', async () => {
     const app = await openOnScales();
     await changeNoseScale(app, { load: 5 });
     await chooseZeroTare(/Take the current weight/);
@@ -147,19 +147,19 @@ describe('zero and tare', () => {
     expect(getNoseTile()).toHaveTextContent(/0\.0 lb.*Tare 0\.0/);
   });
 
-  it('shows a refused zero on the tile', async () => {
+  test('shows a refused zero on the tile', async () => {
     await changeNoseScale(await openOnScales(), { load: 5, refusesZero: true });
     await chooseZeroTare(/Zero the empty scale/);
     expect(await within(getNoseTile()).findByText('Zero refused')).toBeOnTheScreen();
   });
 
-  it('offers zero during an underload', async () => {
+  test('offers zero during an underload', async () => {
     await changeNoseScale(await openOnScales(), { range: 'underload' });
     await pressControl('Zero/tare, Nose wheel');
     expect(screen.getByRole('button', { name: /Zero the empty scale/ })).toBeEnabled();
   });
 
-  it('subtracts a typed tare', async () => {
+  test('subtracts a typed tare', async () => {
     await openOnScales();
     await chooseZeroTare(/Type the tare/);
     await fillField('Tare', '2,5');
@@ -169,7 +169,7 @@ describe('zero and tare', () => {
 });
 
 describe('checks before Capture', () => {
-  it('stays a draft when the user cancels at a point that reads 0', async () => {
+  test('stays a draft when the user cancels at a point that reads 0', async () => {
     const app = await openOnScales();
     await changeNoseScale(app, { load: 0 });
     await pressControl('Capture');
@@ -178,7 +178,7 @@ describe('checks before Capture', () => {
     expect(app.getStored().state).toBe('draft');
   });
 
-  it('captures after the user accepts an overdue calibration', async () => {
+  test('captures after the user accepts an overdue calibration', async () => {
     const app = await openOnScales({
       prepare: (database) => saveScale(database, buildScale({ calibrationDueOn: '2026-12-31' })),
     });
@@ -198,7 +198,7 @@ describe('after Capture and Back', () => {
     return app;
   }
 
-  it('keeps the captured weights when the user cancels a zero', async () => {
+  test('keeps the captured weights when the user cancels a zero', async () => {
     const app = await returnToLive();
     await changeNoseScale(app, { load: 0 });
     await chooseZeroTare(/^Zero the/);
@@ -206,7 +206,7 @@ describe('after Capture and Back', () => {
     expect(app.getStored().state).toBe('captured');
   });
 
-  it('keeps the captured weights when the user cancels typing a lost point', async () => {
+  test('keeps the captured weights when the user cancels typing a lost point', async () => {
     const app = await returnToLive();
     await changeNoseScale(app, { isRunning: false });
     await pressControl('Type it, Nose wheel');
@@ -214,7 +214,7 @@ describe('after Capture and Back', () => {
     expect(app.getStored().state).toBe('captured');
   });
 
-  it.each([
+  test.each([
     ['Cancel', 'captured'],
     ['Recapture', 'draft'],
   ])('asks before Manual entry clears the weights: %s leaves a %s state', async (answer, state) => {

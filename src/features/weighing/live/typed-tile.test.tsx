@@ -19,13 +19,13 @@ function openTyped(nose = {}) {
 
 const NOSE_FIELD = 'Nose wheel weight';
 
-it('treats a blank weight as missing, not as 0', async () => {
+test('treats a blank weight as missing, not as 0', async () => {
   await openTyped();
   expect(getButton('Capture')).toBeDisabled();
   expect(screen.getByText('Nose wheel: type the weight.')).toBeOnTheScreen();
 });
 
-it('reads a decimal comma typed one key at a time', async () => {
+test('reads a decimal comma typed one key at a time', async () => {
   const app = await openTyped();
   await userEvent.type(screen.getByLabelText(NOSE_FIELD), '412,5');
   await advanceTime(0);
@@ -33,7 +33,7 @@ it('reads a decimal comma typed one key at a time', async () => {
   expect(app.getStored().readings[0].gross).toBe(412.5);
 });
 
-it.each([
+test.each([
   ['1', /check tare/],
   ['20003', /at most 20,000 kg/],
   ['1,000', /^1\.000$/],
@@ -45,27 +45,27 @@ it.each([
   expect(getButton('Capture')).toBeDisabled();
 });
 
-it('does not keep the last good weight behind unreadable text', async () => {
+test('does not keep the last good weight behind unreadable text', async () => {
   await openTyped({ gross: 200 });
   await fillField(NOSE_FIELD, '200x');
   expect(getButton('Capture')).toBeDisabled();
 });
 
-it('refuses a total of 0', async () => {
+test('refuses a total of 0', async () => {
   await openTyped({ gross: 0 });
   await fillField('Left main weight', '0');
   await fillField('Right main weight', '0');
   expect(screen.getByText('The total weight must be more than 0.')).toBeOnTheScreen();
 });
 
-it('asks when left and right differ by more than 10 %', async () => {
+test('asks when left and right differ by more than 10 %', async () => {
   await openTyped({ gross: 200 });
   await fillField('Right main weight', '450');
   await pressControl('Capture');
   expect(screen.getByText(/Left \(400\.0 kg\) and right \(450\.0 kg\) differ/)).toBeOnTheScreen();
 });
 
-it('converts the field, the tare and the limits when the units switch', async () => {
+test('converts the field, the tare and the limits when the units switch', async () => {
   await openTyped({ gross: 200, tare: 2 });
   await pressControl('kg · mm');
   expect(screen.getByLabelText(NOSE_FIELD)).toHaveDisplayValue('440.924');
@@ -73,7 +73,7 @@ it('converts the field, the tare and the limits when the units switch', async ()
   expect(screen.getByText('Fwd 33.46')).toBeOnTheScreen();
 });
 
-it('leaves stored values untouched when the units switch and switch back', async () => {
+test('leaves stored values untouched when the units switch and switch back', async () => {
   const app = await openTyped({ gross: 200.123456789, tare: 2.1 });
   const { readings } = app.getStored();
   await pressControl('kg · mm');
@@ -81,7 +81,7 @@ it('leaves stored values untouched when the units switch and switch back', async
   expect(app.getStored().readings).toEqual(readings);
 });
 
-it('keeps a typed weight across a restart', async () => {
+test('keeps a typed weight across a restart', async () => {
   const app = await openTyped();
   await fillField(NOSE_FIELD, '200');
   await app.restart();

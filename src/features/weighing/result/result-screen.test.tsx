@@ -19,19 +19,19 @@ const openResult = (templateOverrides, weights, overrides) =>
   openWeighing(buildCapturedWeighing(buildTemplate(templateOverrides), weights, overrides));
 
 describe('figures', () => {
-  it('tabulates the points and their total', async () => {
+  test('tabulates the points and their total', async () => {
     await openResult();
     expect(screen.getByTestId('balance-table')).toHaveTextContent(
       /Nose wheel200\.010020,000.*As weighed1,000\.0820820,000$/,
     );
   });
 
-  it('shows %MAC as n/a without a chord', async () => {
+  test('shows %MAC as n/a without a chord', async () => {
     await openResult();
     expect(screen.getByText('n/a')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     [{}, 'No limits set'],
     [{ fwdLimit: 700 }, 'No limits set'],
     [{ fwdLimit: 700, aftLimit: 1000 }, 'Within limits'],
@@ -42,12 +42,12 @@ describe('figures', () => {
     expect(screen.getByText(badge)).toBeOnTheScreen();
   });
 
-  it('shows a margin that the rounded CG hides', async () => {
+  test('shows a margin that the rounded CG hides', async () => {
     await openResult({ fwdLimit: 850, aftLimit: 1000 }, [166.7, 416.6, 416.7]);
     expect(screen.getByText(/0\.03 mm forward of the limit/)).toBeOnTheScreen();
   });
 
-  it('stays on its snapshot when the template is edited', async () => {
+  test('stays on its snapshot when the template is edited', async () => {
     const app = await openResult();
     const { templateSnapshot } = app.getStored();
     const points = templateSnapshot.points.map((point) => ({ ...point, arm: 5 }));
@@ -58,7 +58,7 @@ describe('figures', () => {
 });
 
 describe('Edit values', () => {
-  it('recalculates and flags a changed value', async () => {
+  test('recalculates and flags a changed value', async () => {
     await openResult();
     await pressControl('Edit values');
     await fillField('Nose wheel weight', '100');
@@ -67,14 +67,14 @@ describe('Edit values', () => {
     expect(screen.getByText(MANUAL_NOTICE)).toBeOnTheScreen();
   });
 
-  it('flags nothing when no value changes', async () => {
+  test('flags nothing when no value changes', async () => {
     const app = await openResult();
     await pressControl('Edit values');
     await pressControl('Back');
     expect(app.getStored()).toMatchObject({ state: 'captured', manuallyEdited: false });
   });
 
-  it('returns to Result on the system back action', async () => {
+  test('returns to Result on the system back action', async () => {
     await openResult();
     await pressControl('Edit values');
     await fillField('Nose wheel weight', '100');
@@ -83,13 +83,13 @@ describe('Edit values', () => {
     expect(await screen.findByRole('button', { name: 'Save report' })).toBeEnabled();
   });
 
-  it('cannot be started while an arm is missing, since it could not be finished', async () => {
+  test('cannot be started while an arm is missing, since it could not be finished', async () => {
     const { readings } = buildCapturedWeighing();
     await openResult({}, undefined, { readings: readings.map((item) => ({ ...item, arm: null })) });
     expect(screen.getByRole('button', { name: 'Edit values' })).toBeDisabled();
   });
 
-  it('cannot be finished with a blank weight', async () => {
+  test('cannot be finished with a blank weight', async () => {
     await openResult();
     await pressControl('Edit values');
     await fillField('Nose wheel weight', '');
@@ -98,14 +98,14 @@ describe('Edit values', () => {
 });
 
 describe('leaving Result', () => {
-  it('returns to a draft on Recapture', async () => {
+  test('returns to a draft on Recapture', async () => {
     const app = await openResult();
     await pressControl('Recapture');
     await pressDialogButton('Recapture');
     expect(app.getStored()).toMatchObject({ state: 'draft', step: 'live' });
   });
 
-  it('keeps the captured values on Back', async () => {
+  test('keeps the captured values on Back', async () => {
     await openResult();
     await pressControl('Back');
     await pressControl('Show captured values');
@@ -127,12 +127,12 @@ describe('the previous report', () => {
     });
   }
 
-  it('gives the change in weight', async () => {
+  test('gives the change in weight', async () => {
     await openReweighing();
     expect(screen.getByText('+4.0 kg')).toBeOnTheScreen();
   });
 
-  it('can be unlinked', async () => {
+  test('can be unlinked', async () => {
     await openReweighing();
     await pressControl(/Supersedes No\. 2022-014/, 'switch');
     expect(screen.queryByText('+4.0 kg')).not.toBeOnTheScreen();
@@ -140,13 +140,13 @@ describe('the previous report', () => {
 });
 
 describe('Save report', () => {
-  it('is not blocked by a red badge', async () => {
+  test('is not blocked by a red badge', async () => {
     const app = await openResult({ fwdLimit: 850, aftLimit: 1000 });
     await pressControl('Save report');
     expect(app.getPathname()).toMatch(/^\/reports\//);
   });
 
-  it('keeps the weighing captured while storage is full, and works once there is room', async () => {
+  test('keeps the weighing captured while storage is full, and works once there is room', async () => {
     const app = await openResult();
     app.services.files.setAvailableBytes(0);
     await pressControl('Save report');
@@ -158,7 +158,7 @@ describe('Save report', () => {
     expect(app.getStored().state).toBe('saved');
   });
 
-  it.each([
+  test.each([
     [{ registration: '' }, /detail or an arm is missing/],
     [
       { corrections: [buildCorrection({ amount: { type: 'weight', weight: 1000 } })] },
@@ -171,12 +171,12 @@ describe('Save report', () => {
   });
 });
 
-it('says that a discarded weighing is gone', async () => {
+test('says that a discarded weighing is gone', async () => {
   await renderApp({ url: '/weighing/unknown/result' });
   expect(screen.getByText('This weighing was discarded')).toBeOnTheScreen();
 });
 
-it('does not reopen a saved weighing', async () => {
+test('does not reopen a saved weighing', async () => {
   await renderApp({
     prepare: ({ database }) => storeReportRows(database),
     url: ({ weighing }) => `/weighing/${weighing.id}/live`,

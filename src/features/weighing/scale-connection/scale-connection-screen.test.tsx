@@ -3,11 +3,8 @@ import { activateKeepAwakeAsync } from 'expo-keep-awake';
 
 import { listScales, saveScale } from '@/db/repositories/scales';
 import { findWeighing } from '@/db/repositories/weighings';
-import type { Scale } from '@/domain/scale';
-import type { Weighing } from '@/domain/weighing';
 
 import { createCessnaScales, createFakeScale } from '../../../../dev/fake-scales';
-import type { FakeScaleLink } from '../../../../dev/FakeScaleLink';
 import { setAppState } from '../../../../dev/testing/app-state';
 import { storeWeighing } from '../../../../dev/testing/store-records';
 import { getButton, pressControl } from '../../../../dev/testing/interactions';
@@ -18,13 +15,7 @@ import { buildDraft } from '../../../../dev/testing/weighing-builders';
 const EMPTY_STATE = "No scales found – join the scale network's wifi or enter weights manually";
 const REMEMBERED_SCALES = [0, 1, 2].map((index) => buildRememberedScale(index));
 
-interface Setup {
-  scales?: Scale[];
-  draft?: Partial<Weighing>;
-  configureLink?: (link: FakeScaleLink) => void;
-}
-
-async function renderScalesStep({ scales = [], draft, configureLink }: Setup = {}) {
+async function renderScalesStep({ scales = [], draft, configureLink } = {}) {
   const weighing = buildDraft(undefined, { step: 'scales', unitSystem: 'imperial', ...draft });
   const app = await renderApp({
     url: `/weighing/${weighing.id}/scales`,
