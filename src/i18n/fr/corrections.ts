@@ -36,7 +36,7 @@ export const corrections: Messages['corrections'] = {
     fuelType: 'Type de carburant',
   },
   staleFuel: {
-    title: 'Supprimer la correction de carburant ?',
+    title: 'Supprimer la correction de carburant\u00A0?',
     message:
       'Sa quantité a été saisie pour un autre état du carburant. Avec le nouvel état, le carburant à bord doit être saisi à nouveau.',
   },

@@ -62,8 +62,8 @@ export const weighing: Messages['weighing'] = {
     apply: 'Utiliser ces bras',
     reused: {
       title: 'Ces bras de levier ont été mesurés sur %{registration}',
-      clear: 'Autre aéronef : effacer les bras',
-      keep: 'Même aéronef : garder les bras',
+      clear: 'Autre aéronef\u00A0: effacer les bras',
+      keep: 'Même aéronef\u00A0: garder les bras',
     },
   },
   live: {
