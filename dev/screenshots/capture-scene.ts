@@ -69,6 +69,7 @@ export async function captureScene(
     await waitForLayout(page);
     if (isScrolled) await scrollToFrame(page, 0);
   });
+  if (variants[0]) await page.setViewportSize(variants[0].viewport);
   await SCENES[sceneName]?.(driver);
   return pictures;
 }

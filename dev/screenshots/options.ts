@@ -40,6 +40,10 @@ function selectValues<Value extends string>(values: readonly Value[], filter?: s
   return values.filter((value) => names.includes(value));
 }
 
+/**
+ * `npm run screenshots -- --scene live,pdf --language fr --width 320 --scheme dark --text 200`
+ * narrows the run. `--readme` also rewrites docs/images, and needs the English scenes at 390 points.
+ */
 export function parseOptions(): Options {
   const { values } = parseArgs({
     options: {

@@ -24,7 +24,9 @@ export class PreviewApp {
       if (localStorage.getItem('settings') !== null) return;
       const initialState = JSON.parse(json) as OpenOptions;
       localStorage.setItem('settings', JSON.stringify(initialState.settings));
-      window.aplombScenario = initialState.scenario;
+      // The session's mark outlives a reset to a fresh install.
+      if (!sessionStorage.getItem('hasLoaded')) window.aplombScenario = initialState.scenario;
+      sessionStorage.setItem('hasLoaded', 'true');
     }, JSON.stringify({ settings, scenario }));
     await this.page.goto(url);
     await this.page.waitForFunction(() => 'aplomb' in window);

@@ -30,8 +30,8 @@ export const REPORT_SCENES: Scenes = {
       void driver.page.route('**/print', resolve);
     });
     await openReport(driver);
-    await driver.page.getByText(driver.t('reports.pdf.rebuilding.title')).scrollIntoViewIfNeeded();
-    await driver.capture('rebuilding');
+    await driver.waitForText('reports.pdf.rebuilding.title');
+    await driver.capture('rebuilding', { isScrolled: true });
     await (await printRoute).abort();
     await driver.findControl(driver.t('common.retry')).scrollIntoViewIfNeeded();
     await driver.capture('rebuild-failed');
