@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   dimmed: { opacity: 0.35 },
   symbol: { position: 'absolute', top: 0, marginLeft: -CG_SYMBOL_SIZE / 2 },
   labels: { flexDirection: 'row', justifyContent: 'space-between', marginTop: spacing.xs },
-  label: { width: `${2 * RANGE_PADDING}%` },
+  label: { flexShrink: 1, minWidth: `${2 * RANGE_PADDING}%` },
 });

@@ -89,5 +89,5 @@ export function DialogHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { marginHorizontal: -spacing.lg, marginBottom: -spacing.md },
+  actions: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm },
 });

@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
-  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: 20 },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: 20, paddingBottom: spacing.sm },
   titles: { gap: spacing.sm },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
 });

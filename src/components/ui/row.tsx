@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 
 import { spacing, useTheme, type Tone } from '@/theme';
 
 import { Icon, IconSquare, type IconName } from './icon';
 import { Text, type TextTone } from './text';
 import { Touchable, type PressHandler } from './touchable';
+
+const MIN_TITLES_WIDTH = 104;
 
 export interface RowProps extends AccessibilityProps {
   title: string;
@@ -36,12 +38,13 @@ export function Row({
   ...accessibilityProps
 }: RowProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const style = [styles.row, { backgroundColor: colors.card, borderTopColor: colors.border }];
   const content = (
     <>
       {icon && <IconSquare name={icon} tone={isDisabled ? 'neutral' : iconTone} />}
       <View style={styles.body}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLES_WIDTH * fontScale }]}>
           <Text variant="bodyStrong" tone={isDisabled ? 'tertiary' : titleTone}>
             {title}
           </Text>
@@ -88,7 +91,7 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
     borderTopWidth: 1,
   },
-  // Trailing content wraps under the titles before they are squeezed below `flexBasis`.
+  // Trailing content wraps under the titles before they are squeezed below their minimum width.
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -97,7 +100,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  titles: { flexGrow: 1, flexBasis: 104, gap: 2 },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
 
   trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
 });

@@ -7,7 +7,7 @@ export const common: Messages['common'] = {
   close: 'Kapat',
   continue: 'Devam',
   delete: 'Sil',
-  discard: 'Vazgeç',
+  discard: 'Sil',
   done: 'Bitti',
   openSettings: 'Ayarları aç',
   remove: 'Kaldır',

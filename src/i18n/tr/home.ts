@@ -14,6 +14,6 @@ export const home: Messages['home'] = {
     started: 'Başlangıç: %{time}',
     resume: 'Devam et',
     resumeLabel: 'Devam et: %{name}',
-    discardLabel: 'Vazgeç: %{name}',
+    discardLabel: 'Sil: %{name}',
   },
 };

@@ -5,7 +5,7 @@ export const scales: Messages['scales'] = {
   settingsHint: 'Adlar, seri numaraları ve kalibrasyon',
   addByAddress: 'Adresle terazi ekle',
   listWithoutAddress: 'Wifi’siz terazi ekle',
-  readByEye: 'Göstergeden okunur',
+  readByEye: 'Gözle okunur',
   status: {
     found: 'Bulundu',
     connecting: 'Bağlanıyor…',

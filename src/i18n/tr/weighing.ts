@@ -4,7 +4,7 @@ export const weighing: Messages['weighing'] = {
   notFound: 'Bu tartım silindi',
   alreadySaved: 'Bu tartım rapor olarak kaydedildi',
   discard: {
-    title: 'Bu tartımdan vazgeçilsin mi?',
+    title: 'Bu tartım silinsin mi?',
     message: 'Okunan değerler, düzeltmeler ve fotoğraflar silinecek.',
   },
 
@@ -77,7 +77,7 @@ export const weighing: Messages['weighing'] = {
     net: 'Net %{weight}',
     typeGross: 'Brüt ağırlığı girin',
     weightOf: '%{point} ağırlığı',
-    zeroTare: 'Sıfır/dara',
+    zeroTare: '0/Dara',
     setTare: 'Dara gir',
     reconnect: 'Bağlan',
     typeIt: 'Elle gir',
@@ -86,7 +86,7 @@ export const weighing: Messages['weighing'] = {
     stable: 'Kararlı',
     unstable: 'Kararsız',
     connecting: 'Bağlanıyor',
-    lost: 'Bağlantı koptu',
+    lost: 'Koptu',
     overload: 'Aşırı yük',
     underload: 'Sıfırın altında',
     unassigned: 'Terazi yok',

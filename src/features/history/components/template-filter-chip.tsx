@@ -31,7 +31,9 @@ export function TemplateFilterChip({
       listReportTemplates(database).map(({ id, brandName, model, isHidden }) => {
         const label = resolveText(model, language);
         const description = isHidden ? t('history.template.hidden') : undefined;
-        return { value: id, name: `${brandName} ${label}`, group: brandName, label, description };
+        // The header would capitalise in the app's language, which gives DİAMOND in Turkish.
+        const group = brandName.toUpperCase();
+        return { value: id, name: `${brandName} ${label}`, group, label, description };
       }),
     );
     const title = t('templates.template');

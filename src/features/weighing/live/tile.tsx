@@ -23,7 +23,7 @@ export function Tile({ label, hasFault, tareText, actions, children }: TileProps
       <View style={styles.content}>{children}</View>
       <View style={[styles.footer, { borderTopColor: colors.border }]}>
         {tareText !== undefined && (
-          <Text variant="secondary" tone="tertiary">
+          <Text variant="secondary" tone="tertiary" style={styles.tare}>
             {tareText}
           </Text>
         )}
@@ -44,6 +44,7 @@ export function Tile({ label, hasFault, tareText, actions, children }: TileProps
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: 0 },
   content: { flexGrow: 1, gap: spacing.xs, paddingTop: 2, paddingBottom: spacing.sm },
+  tare: { paddingVertical: spacing.sm },
   action: { justifyContent: 'flex-end' },
   footer: {
     flexDirection: 'row',
