@@ -190,7 +190,7 @@ describe('reused arms', () => {
     const app = await renderApp({
       prepare: ({ database }) => {
         const { readings } = buildCapturedWeighing(buildTemplate({}, [110, 990, 990]));
-        insertTestReport(database, { readings, armsMeasuredAt: 1e12 });
+        storeReportRows(database, { readings, armsMeasuredAt: 1e12 });
       },
     });
     await pressControl('New weighing');
