@@ -2,11 +2,11 @@ import { rmSync } from 'node:fs';
 import { chromium, type Browser, type Page } from '@playwright/test';
 
 import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from '../../e2e/support/browser-options';
+import { startPreviewServer } from '../server/start-preview-server';
 import { capturePdfs } from './capture-pdfs';
 import { captureScene, type Picture } from './capture-scene';
 import { writeContactSheets, writeReadmeImages } from './compose-pictures';
 import { OUTPUT_DIRECTORY, parseOptions, PDF_SCENE_NAME, type Options } from './options';
-import { startPreview } from './start-preview';
 
 interface Job<Result> {
   name: string;
@@ -68,7 +68,7 @@ function createSheetJobs(pictures: Picture[]): Job<void>[] {
 
 async function writeScreenshots(): Promise<void> {
   const options = parseOptions();
-  const previewUrl = options.previewUrl ?? (await startPreview());
+  const previewUrl = options.previewUrl ?? (await startPreviewServer()).url;
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 
   const { workerCount } = options;
