@@ -17,7 +17,7 @@ import { createSampleScales } from './sample-scales';
 import { AIRCRAFT_TYPES, SAMPLE_TEMPLATES } from './sample-templates';
 import { createSampleWeighing } from './sample-weighing';
 
-export interface SampleDataOptions {
+interface SampleDataOptions {
   reportCount: number;
   /** Two calls on one database need different seeds, because the ids derive from it. */
   seed?: number;

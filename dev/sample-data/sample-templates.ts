@@ -5,7 +5,7 @@ import { buildTemplate } from '../testing/weighing-builders';
 // The figures in this directory are plausible inventions for tests, never an aircraft's data.
 
 /** Figures are in the template's units. */
-export interface AircraftType {
+interface AircraftType {
   templateId: string;
   emptyWeight: number;
   /** The CGs of the type's aircraft are spread over this range. */

@@ -1,21 +1,25 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { Language } from '@/domain/language';
-import { getTranslator, type MessageKey, type Translate } from '@/i18n/translate';
+import {
+  getTranslator,
+  type MessageKey,
+  type MessageParameters,
+  type Translate,
+} from '@/i18n/translate';
 
 import { PreviewApp } from '../../e2e/support/preview-app';
 import type { Scenario } from '../preview/scenario';
 
-type MessageParameters = Parameters<Translate>[1];
 type Role = Parameters<Page['getByRole']>[0];
 
-export interface CaptureOptions {
+interface CaptureOptions {
   /** Also captures what is reached by scrolling down. */
   isScrolled?: boolean;
 }
 
 /** Receives each state that a scene reaches: to take its pictures, or to audit it. */
-export type CaptureState = (stateName: string, options?: CaptureOptions) => Promise<void>;
+type CaptureState = (stateName: string, options?: CaptureOptions) => Promise<void>;
 
 /** A scene starts the app on a fresh install, and passes through one or more states. */
 export type Scenes = Record<string, (driver: SceneDriver) => Promise<void>>;

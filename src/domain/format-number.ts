@@ -9,7 +9,7 @@ const RELIABLE_FRACTION_DIGITS = 10;
 // Intl.NumberFormat rounds differently on each platform; i18n-js rounds half away from zero.
 const numberHelpers = new I18n();
 
-export interface NumberOptions {
+interface NumberOptions {
   fractionDigits: number;
   /** Defaults to true. */
   isGrouped?: boolean;

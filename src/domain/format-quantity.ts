@@ -19,7 +19,7 @@ export interface Figure {
 
 const MAX_MARGIN_FRACTION_DIGITS = 10;
 const FIELD_FRACTION_DIGITS = 6;
-const CONVERTED_FIELD_FRACTION_DIGITS = 3;
+const INEXACT_FRACTION_DIGITS = 3;
 
 function getFractionDigits(quantity: Quantity, format: FigureFormat): number {
   const { decimals, displayUnitSystem } = format;
@@ -86,7 +86,7 @@ export function formatFactor(
 ): Figure {
   const usual = formatQuantity(storedValue, quantity, format);
   const precise = formatNumber(convertForDisplay(storedValue, quantity, format), format.language, {
-    fractionDigits: CONVERTED_FIELD_FRACTION_DIGITS,
+    fractionDigits: INEXACT_FRACTION_DIGITS,
     hasTrailingZeros: false,
   });
   return precise.length > usual.value.length ? { ...usual, value: precise } : usual;
@@ -103,10 +103,10 @@ export function formatFieldText(
   format: FigureFormat,
 ): string {
   if (storedValue === null) return '';
-  // A weight from a scale is a mean of samples, often converted, so its last digits are noise.
+  // A weight from a scale is often converted from the scale's unit, which leaves long fractions.
   const isInexact = quantity === 'weight' || format.storedUnitSystem !== format.displayUnitSystem;
   return formatNumber(convertForDisplay(storedValue, quantity, format), format.language, {
-    fractionDigits: isInexact ? CONVERTED_FIELD_FRACTION_DIGITS : FIELD_FRACTION_DIGITS,
+    fractionDigits: isInexact ? INEXACT_FRACTION_DIGITS : FIELD_FRACTION_DIGITS,
     isGrouped: false,
     hasTrailingZeros: false,
   });

@@ -22,7 +22,6 @@ export const FUEL_STATES = ['unusableOnly', 'drained', 'full', 'partial'] as con
 export type FuelState = (typeof FUEL_STATES)[number];
 
 export const OIL_STATES = ['full', 'drained'] as const;
-export type OilState = (typeof OIL_STATES)[number];
 
 export const READING_SOURCES = ['scale', 'manual'] as const;
 

@@ -53,7 +53,7 @@ export interface ReportPage {
   monthRemainderCount: number;
 }
 
-export interface ReportTemplate extends Pick<Template, 'id' | 'model' | 'isHidden'> {
+interface ReportTemplate extends Pick<Template, 'id' | 'model' | 'isHidden'> {
   brandName: string;
 }
 

@@ -9,7 +9,7 @@ import {
 import type { Weighing } from '@/domain/weighing';
 import { getTranslator } from '@/i18n/translate';
 
-export interface CaptureHint {
+interface CaptureHint {
   footerHint: string;
   footerHintTone: TextTone;
 }

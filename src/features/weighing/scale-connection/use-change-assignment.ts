@@ -18,7 +18,7 @@ export function useChangeAssignment(
   scales: readonly Scale[],
 ): ChangeAssignment {
   const confirmRecapture = useConfirmRecapture(weighingId);
-  const { mutateAsync } = useDatabaseMutation(
+  const { mutateAsync: storeAssignment } = useDatabaseMutation(
     ['weighings', 'scales'],
     (database, update: WeighingUpdate) =>
       runTransaction(database, (transaction) => {
@@ -38,6 +38,6 @@ export function useChangeAssignment(
   );
 
   return async (update) => {
-    if (await confirmRecapture(update)) await mutateAsync(update);
+    if (await confirmRecapture(update)) await storeAssignment(update);
   };
 }
