@@ -47,7 +47,9 @@ describe('proposals on Result', () => {
   test('leave the volume of partial fuel blank', async () => {
     await openCaptured('result', { fuelState: 'partial' });
     await pressControl('Enter the figures');
-    expect(screen.getByLabelText('Volume')).toHaveDisplayValue('');
+    const [, volumeField] = screen.getAllByLabelText('Volume');
+    expect(screen.getByRole('radio', { name: 'Volume' })).toBeChecked();
+    expect(volumeField).toHaveDisplayValue('');
     expect(screen.getByLabelText('Arm')).toHaveDisplayValue('48');
   });
 });
