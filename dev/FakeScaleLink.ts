@@ -92,10 +92,6 @@ export class FakeScaleLink implements ScaleLink {
     this.updateScale(scaleId, { isRunning: false });
   }
 
-  startScale(scaleId: string): void {
-    this.updateScale(scaleId, { isRunning: true });
-  }
-
   /** `load` is in the scale's unit. */
   setLoad(scaleId: string, load: number): void {
     this.updateScale(scaleId, { load });

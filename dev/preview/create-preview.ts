@@ -56,8 +56,7 @@ export async function createPreview(): Promise<PreviewHandle> {
     files,
     scaleLink,
     sharedFiles: [],
-    printedFiles: [],
-    systemSettingsOpenCount: 0,
+
     resetInstallation,
     waitUntilStored,
     storeDatabaseFile,
@@ -76,7 +75,6 @@ export async function createPreview(): Promise<PreviewHandle> {
       createId: () => crypto.randomUUID(),
       renderPdf,
       printPdf: async (uri) => {
-        preview.printedFiles.push(files.readUri(uri));
         window.open(files.refreshUri(uri));
       },
       shareFile: async (uri) => {
@@ -85,9 +83,7 @@ export async function createPreview(): Promise<PreviewHandle> {
         downloadFile(files.refreshUri(uri), file.name);
       },
       pickDocument,
-      openSystemSettings: async () => {
-        preview.systemSettingsOpenCount += 1;
-      },
+      openSystemSettings: async () => undefined,
       PdfViewer: (props) =>
         createElement(PdfViewer, { ...props, uri: files.refreshUri(props.uri) }),
       DatePicker,

@@ -13,8 +13,7 @@ export interface PreviewHandle {
   files: FakeFileStorage;
   scaleLink: FakeScaleLink;
   sharedFiles: StoredFile[];
-  printedFiles: StoredFile[];
-  systemSettingsOpenCount: number;
+
   /** Deletes the database, the files and the settings, and restarts the app. */
   resetInstallation(): Promise<void>;
   /** Replaces the database. The app opens the new one after a reload. */
