@@ -8,7 +8,7 @@ export const balance: Messages['balance'] = {
   percentMac: '% CMA',
   usefulLoad: 'Charge utile',
   maxTakeoffWeight: 'Masse maximale au décollage',
-  sinceLastReport: 'Depuis le dernier rapport',
+  sinceLastReport: 'Variation de masse',
   datum: 'Référence',
   levelling: 'Mise à niveau',
   point: 'Point',
