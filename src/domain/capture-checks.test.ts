@@ -1,4 +1,4 @@
-import { buildCapturedWeighing } from '../../dev/testing/weighing-builders';
+import { buildCapturedWeighing, buildTemplate } from '../../dev/testing/weighing-builders';
 import { findCaptureWarnings, isLoadSignificant } from './capture-checks';
 
 const getWarningTypes = (weighing, scales = [], netModeScaleIds = []) =>
@@ -30,6 +30,18 @@ test.each([
     getWarningTypes(buildWeighingOnScale(), [{ id: 'A', name: 'A', calibrationDueOn }]),
   ).toEqual(expected);
 });
+
+test.each([
+  [999, ['aboveMaxWeight']],
+  [1000, []],
+])(
+  'checks a total of 1,000 kg against a maximum take-off weight of %p',
+  (maxTakeoffWeight, expected) => {
+    expect(getWarningTypes(buildCapturedWeighing(buildTemplate({ maxTakeoffWeight })))).toEqual(
+      expected,
+    );
+  },
+);
 
 test('ignores an overdue scale that no point uses', () => {
   expect(

@@ -1,3 +1,4 @@
+import { calculateBalance } from './balance';
 import { findOverdueScales } from './calibration';
 import type { Scale } from './scale';
 import type { PointPosition } from './template';
@@ -13,6 +14,7 @@ const MAX_UNCONFIRMED_ZERO_LOAD_KG = 20;
 export type CaptureWarning =
   | { type: 'zeroPoint'; reading: Reading; net: number }
   | { type: 'lateralImbalance'; left: number; right: number }
+  | { type: 'aboveMaxWeight'; totalWeight: number; maxTakeoffWeight: number }
   | { type: 'doubleTare'; reading: Reading }
   | { type: 'calibrationOverdue'; scaleName: string; dueOn: string };
 
@@ -29,6 +31,7 @@ export function findCaptureWarnings(
   return [
     ...findZeroPoints(pointLoads, weighing.templateSnapshot.unitSystem),
     ...findLateralImbalance(pointLoads),
+    ...findExcessWeight(pointLoads, weighing.templateSnapshot.maxTakeoffWeight),
     ...findDoubleTares(weighing.readings, netModeScaleIds),
     ...findOverdueCalibrations(weighing, scales),
   ];
@@ -62,6 +65,16 @@ function findLateralImbalance(pointLoads: readonly PointLoad[]): CaptureWarning[
   if (left === null || right === null) return [];
   const maxDifference = (MAX_LATERAL_DIFFERENCE_RATIO * (left + right)) / 2;
   return Math.abs(left - right) > maxDifference ? [{ type: 'lateralImbalance', left, right }] : [];
+}
+
+/** Usually pounds typed as kilograms, which leaves the CG unchanged and its badge green. */
+function findExcessWeight(
+  pointLoads: readonly PointLoad[],
+  maxTakeoffWeight: number | null,
+): CaptureWarning[] {
+  const totalWeight = calculateBalance(pointLoads)?.totalWeight ?? 0;
+  if (maxTakeoffWeight === null || totalWeight <= maxTakeoffWeight) return [];
+  return [{ type: 'aboveMaxWeight', totalWeight, maxTakeoffWeight }];
 }
 
 function findDoubleTares(

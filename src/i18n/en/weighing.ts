@@ -138,6 +138,8 @@ export const weighing = {
     zeroPoint: '%{point} reads %{weight}. Is the aircraft resting on this point?',
     lateralImbalance:
       'Left (%{left}) and right (%{right}) differ by more than 10 %. Check the levelling and the scales.',
+    aboveMaxWeight:
+      'The total (%{total}) is above the maximum take-off weight (%{max}). Check the units and the template.',
     doubleTare:
       '%{point}: the indicator is in net mode and the app has a tare too. Both will be subtracted.',
     calibrationOverdue: 'The calibration of %{scale} was due on %{date}. The report will say so.',

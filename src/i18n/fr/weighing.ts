@@ -145,6 +145,8 @@ export const weighing: Messages['weighing'] = {
     zeroPoint: '%{point} indique %{weight}. L’aéronef repose-t-il sur ce point\u00A0?',
     lateralImbalance:
       'La gauche (%{left}) et la droite (%{right}) diffèrent de plus de 10\u00A0%. Vérifiez la mise à niveau et les balances.',
+    aboveMaxWeight:
+      'Le total (%{total}) dépasse la masse maximale au décollage (%{max}). Vérifiez les unités et le modèle.',
     doubleTare:
       '%{point}\u00A0: l’indicateur est en mode net et l’application a aussi une tare. Les deux seront déduites.',
     calibrationOverdue:

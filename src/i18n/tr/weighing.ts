@@ -142,6 +142,8 @@ export const weighing: Messages['weighing'] = {
     zeroPoint: '%{point} %{weight} gösteriyor. Hava aracı bu noktaya basıyor mu?',
     lateralImbalance:
       'Sol (%{left}) ile sağ (%{right}) arasındaki fark %10’dan fazla. Seviyelemeyi ve terazileri kontrol edin.',
+    aboveMaxWeight:
+      'Toplam (%{total}) azami kalkış ağırlığının (%{max}) üzerinde. Birimleri ve şablonu kontrol edin.',
     doubleTare: '%{point}: gösterge net modunda ve uygulamada da dara var. İkisi de düşülecek.',
     calibrationOverdue: '%{scale} kalibrasyonu %{date} tarihinde doldu. Bu, raporda belirtilecek.',
   },

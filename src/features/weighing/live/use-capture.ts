@@ -35,6 +35,11 @@ function describeWarning(warning: CaptureWarning, format: FigureFormat, t: Trans
         left: formatWeightText(warning.left, format),
         right: formatWeightText(warning.right, format),
       });
+    case 'aboveMaxWeight':
+      return t(key, {
+        total: formatWeightText(warning.totalWeight, format),
+        max: formatWeightText(warning.maxTakeoffWeight, format),
+      });
     case 'doubleTare':
       return t(key, { point: resolveText(warning.reading.pointLabel, language) });
     case 'calibrationOverdue':

@@ -35,6 +35,7 @@ export function ReportSection({ weighing, previousReport }: ReportSectionProps):
           subtitle={joinDetails(
             weighing.registration,
             getAircraftName(weighing.templateSnapshot, language),
+            formatDate(weighing.performedAt, 'shortDateTime', language),
           )}
           onPress={() => router.push(getStepRoute(weighing.id, 'details'))}
         />
