@@ -19,7 +19,7 @@ const MAIN_SCENE_NAMES = [
   'scales',
   'details',
   'live',
-  'corrections',
+  'result',
   'report',
 ];
 
