@@ -66,7 +66,7 @@ export function recordAssignments({ readings }: Weighing, scales: readonly Scale
     const index = readings.findIndex(({ scaleId }) => scaleId === scale.id);
     const reading = readings[index];
     if (reading) return { ...scale, lastPosition: reading.position, lastPointIndex: index };
-    // A scale that is read by eye also gives up a point that has gone back to the wifi scales.
+    // A scale that is read by eye also loses a point that has returned to the wifi scales.
     const isDisplaced = readings.some(
       ({ scaleId, source }, otherIndex) =>
         (scaleId !== null || (source === 'scale' && getScaleAddress(scale) === null)) &&

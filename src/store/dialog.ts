@@ -87,12 +87,12 @@ function openDialog(request: DialogRequest): Promise<string | null> {
   lastDialogId += 1;
   const id = lastDialogId;
   return new Promise((resolve) => {
-    function close(answer: string | null): void {
+    function closeDialog(answer: string | null): void {
       if (useDialogStore.getState().dialog?.id !== id) return;
       useDialogStore.setState({ dialog: null });
       void waitForModalDismissal().then(() => resolve(answer));
     }
-    useDialogStore.setState({ dialog: { id, request, close } });
+    useDialogStore.setState({ dialog: { id, request, close: closeDialog } });
   });
 }
 

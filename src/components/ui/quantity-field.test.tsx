@@ -40,10 +40,6 @@ function renderField(initialProps = {}) {
 
 const getInput = () => screen.getByLabelText('Arm');
 
-test('offers Done above the decimal keypad, which has no return key on iOS', () => {
-  renderField();
-  expect(getInput()).toHaveProp('inputAccessoryViewButtonLabel', 'Done');
-});
 const setText = (text) => fireEvent.changeText(getInput(), text);
 const typeKey = (key) => setText(getInput().props.value + key);
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
@@ -84,6 +80,11 @@ describe('typing', () => {
     expect(getInput()).toHaveDisplayValue('45,0');
     setProps({ value: 45 });
     expect(getInput()).toHaveDisplayValue('45,0');
+  });
+
+  test('offers Done above the decimal keypad, which has no return key on iOS', () => {
+    renderField();
+    expect(getInput()).toHaveProp('inputAccessoryViewButtonLabel', 'Done');
   });
 
   test('uses the decimal keypad', () => {

@@ -22,7 +22,7 @@ export interface ScreenBodyProps {
 interface BodyInsets {
   paddingTop: number;
   paddingBottom: number;
-  /** The height of what rides on top of the keyboard. */
+  /** The height of the footer that stays above the keyboard. */
   footerHeight?: number;
 }
 

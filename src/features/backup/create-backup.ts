@@ -49,7 +49,7 @@ export async function createBackup(
   };
   const path = `${OUTPUT_DIRECTORY}/${getFileName(manifest)}`;
 
-  // The receiving app may still be reading an earlier part, so that stays while there is room.
+  // The receiving app may still be reading an earlier part, which stays if space allows.
   const hasSpaceForTwoParts = (files.getAvailableBytes() ?? 0) > 2 * part.byteCount;
   files.deletePath(partIndex > 0 && hasSpaceForTwoParts ? path : OUTPUT_DIRECTORY);
 

@@ -46,7 +46,7 @@ export function useCancellableTask(): CancellableTask {
     const onProgress = (fraction: number): void => updateTaskState({ fraction });
     return run({ signal: controller.signal, onProgress }).finally(() => {
       setTaskState(null);
-      // There is no longer anything to stop.
+      // Closes the stop confirmation, if it is open.
       useDialogStore.getState().dialog?.close(null);
     });
   }

@@ -45,7 +45,8 @@ const YEAR_START = new Date(2027, 0, 1).getTime();
 const indexes = fc.nat(11);
 const templateIds = fc.constantFrom(...TEMPLATE_IDS);
 const names = fc.constantFrom('Alpha', 'Bravo', 'Çağrı');
-const triples = (min, max) => fc.array(fc.integer({ min, max }), { minLength: 3, maxLength: 3 });
+const createTriples = (min, max) =>
+  fc.array(fc.integer({ min, max }), { minLength: 3, maxLength: 3 });
 const pickItem = (items, index) => [...items][index % [...items].length];
 
 /** Everything that makes up a saved report: its record, its page and its files. */
@@ -115,7 +116,7 @@ const startWeighing = defineCommand(
 
 const captureAndSave = defineCommand(
   'captureAndSave',
-  [indexes, triples(1, 900)],
+  [indexes, createTriples(1, 900)],
   async (model, app, index, weights) => {
     const weighing = captureDraft(model, app, index, weights);
     const reportId = await saveReport(app, weighing.id);
@@ -133,7 +134,7 @@ const COMMANDS = [
   ...Array(3).fill([startWeighing, captureAndSave]).flat(),
   defineCommand(
     'editTemplate',
-    [templateIds, triples(-500, 1500), fc.constantFrom('metric', 'imperial')],
+    [templateIds, createTriples(-500, 1500), fc.constantFrom('metric', 'imperial')],
     (_model, app, ...values) => saveUserTemplate(app, ...values),
   ),
   defineCommand('deleteOrHideTemplate', [templateIds], (_model, { database }, id) =>
@@ -163,7 +164,7 @@ const COMMANDS = [
   ),
   defineCommand(
     'editValues',
-    [indexes, triples(1, 900)],
+    [indexes, createTriples(1, 900)],
     (model, app, index, weights) => {
       const { id, readings } = captureDraft(model, app, index, weights);
       updateWeighing(app.database, id, (weighing) =>

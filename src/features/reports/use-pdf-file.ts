@@ -24,15 +24,15 @@ export function usePdfFile({ id, pdfUri }: Report): PdfFile {
   const [status, setStatus] = useState<PdfFile['status']>(() =>
     isPdfFile(services.files, pdfUri) ? 'ready' : 'rebuilding',
   );
-  const { mutate, error } = useMutation({
+  const { mutate: runRebuild, error } = useMutation({
     mutationFn: () => rebuildPdf({ database, services }, id),
     onSuccess: () => setStatus('ready'),
     onError: () => setStatus('rebuildFailed'),
   });
 
   useEffect(() => {
-    if (status === 'rebuilding') mutate();
-  }, [status, mutate]);
+    if (status === 'rebuilding') runRebuild();
+  }, [status, runRebuild]);
 
   return {
     path: pdfUri,

@@ -10,8 +10,9 @@ import { discardWeighing } from './discard-weighing';
 export function useDiscardWeighing(): (weighing: Weighing) => Promise<void> {
   const { t } = useTranslation();
   const { files } = useServices();
-  const { mutate } = useDatabaseMutation(['weighings'], (database, weighingId: string) =>
-    discardWeighing(database, files, weighingId),
+  const { mutate: deleteWeighing } = useDatabaseMutation(
+    ['weighings'],
+    (database, weighingId: string) => discardWeighing(database, files, weighingId),
   );
 
   return async (weighing) => {
@@ -21,6 +22,6 @@ export function useDiscardWeighing(): (weighing: Weighing) => Promise<void> {
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) mutate(weighing.id);
+    if (isConfirmed) deleteWeighing(weighing.id);
   };
 }

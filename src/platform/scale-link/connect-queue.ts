@@ -65,16 +65,16 @@ export class ConnectQueue {
   ): void {
     const socket = this.createSocket(options);
     let isSettled = false;
-    const settle = (result: Socket | 'error' | 'timeout'): void => {
+    const settleAttempt = (result: Socket | 'error' | 'timeout'): void => {
       if (isSettled) return;
       isSettled = true;
       clearTimeout(timer);
       if (result !== socket) socket.destroy();
       onResult(result);
     };
-    const timer = setTimeout(() => settle('timeout'), CONNECT_TIMEOUT_MS);
-    socket.on('connect', () => settle(socket));
-    socket.on('error', () => settle('error'));
-    socket.on('close', () => settle('error'));
+    const timer = setTimeout(() => settleAttempt('timeout'), CONNECT_TIMEOUT_MS);
+    socket.on('connect', () => settleAttempt(socket));
+    socket.on('error', () => settleAttempt('error'));
+    socket.on('close', () => settleAttempt('error'));
   }
 }

@@ -87,7 +87,7 @@ export class ScaleSession {
     parseReply: (line: string) => Reply | null,
     timeoutMs = REPLY_TIMEOUT_MS,
   ): Promise<Reply | null> {
-    const send = (resolve: (reply: Reply | null) => void): void => {
+    const writeRequest = (resolve: (reply: Reply | null) => void): void => {
       if (this.isClosed) return resolve(null);
       const timer = setTimeout(() => this.handleReply?.(null), timeoutMs);
       this.handleReply = (line) => {
@@ -100,7 +100,7 @@ export class ScaleSession {
       if (timeoutMs > SILENCE_TIMEOUT_MS) this.restartSilenceTimer(timeoutMs);
       this.socket.write(request);
     };
-    const reply = this.lastRequest.then(() => new Promise(send));
+    const reply = this.lastRequest.then(() => new Promise(writeRequest));
     this.lastRequest = reply;
     return reply;
   }

@@ -44,8 +44,8 @@ export function formatCsvRows(summaries: readonly ReportSummary[], settings: Csv
 function formatLines(rows: string[][], { language }: CsvSettings): string {
   const delimiter = NUMBER_SEPARATORS[language].decimal === ',' ? ';' : ',';
   // Quoting every separator keeps a cell whole when an importer splits on several of them.
-  const quotes = (cell: string): boolean => /[,;\t]/.test(cell);
-  return rows.map((row) => `${unparse([row], { delimiter, quotes })}\r\n`).join('');
+  const needsQuotes = (cell: string): boolean => /[,;\t]/.test(cell);
+  return rows.map((row) => `${unparse([row], { delimiter, quotes: needsQuotes })}\r\n`).join('');
 }
 
 function createColumns({ language, unitSystem }: CsvSettings): Column[] {
