@@ -3,8 +3,8 @@ import type { Messages } from '../en';
 export const backup: Messages['backup'] = {
   title: 'Sauvegarde et restauration',
   section: 'Vos données',
-  start: 'Sauvegarder maintenant',
-  failed: 'La sauvegarde n’a pas été faite',
+  start: 'Sauvegarder',
+  failed: 'La sauvegarde a échoué',
   megabytes: '%{size}\u00A0Mo',
   gigabytes: '%{size}\u00A0Go',
   missingFiles: {
@@ -30,13 +30,13 @@ export const backup: Messages['backup'] = {
       'Vos données ne sont enregistrées que sur ce téléphone. Gardez une sauvegarde ailleurs, sur un ordinateur ou un espace en ligne.',
   },
   contents: {
-    label: 'Un fichier zip contient',
+    label: 'Contenu du fichier zip',
     reports: 'Rapports et pesées',
-    reportsHint: 'Avec tous les PDF et photos',
+    reportsHint: 'PDF et photos compris',
     library: 'Modèles et balances',
-    libraryHint: 'Avec marques et dates d’étalonnage',
+    libraryHint: 'Marques et étalonnages compris',
     settings: 'Réglages',
-    settingsHint: 'Avec société, logo et signataire',
+    settingsHint: 'Société, logo et signataire',
     footnote: 'Le fichier n’a pas de mot de passe\u00A0: quiconque le détient peut le lire.',
   },
   parts: {
@@ -81,9 +81,9 @@ export const backup: Messages['backup'] = {
     rowHint: 'De ce téléphone ou d’un autre',
     introTitle: 'Retrouvez vos données',
     introMessage:
-      'Vous voyez le contenu du fichier avant toute modification. Ses données s’ajoutent à celles de ce téléphone.',
-    pick: 'Choisir une sauvegarde',
-    pickAnother: 'Choisir un autre fichier',
+      'Le contenu du fichier s’affiche avant toute modification. Ses données s’ajoutent à celles du téléphone.',
+    pick: 'Choisir un fichier',
+    pickAnother: 'Changer de fichier',
     failed: 'Rien n’a été restauré',
   },
   summary: {
@@ -91,15 +91,15 @@ export const backup: Messages['backup'] = {
     contents: 'Dans ce fichier',
     changeFile: 'Changer',
     newReports: {
-      one: '%{number} absent de ce téléphone',
-      other: '%{number} absents de ce téléphone',
+      one: 'Dont %{number} nouveau',
+      other: 'Dont %{number} nouveaux',
     },
-    noNewReports: 'Tous sont sur ce téléphone',
+    noNewReports: 'Tous déjà sur ce téléphone',
     otherParts:
       'Les autres rapports sont dans les autres parties. Restaurez-les toutes, dans n’importe quel ordre.',
     settings: 'Restaurer aussi les réglages',
     settingsHint: 'Remplace les unités, la langue, la société, le logo et le signataire',
-    safety: 'Aucun rapport enregistré n’est remplacé ni supprimé.',
+    safety: 'Aucun rapport n’est écrasé ni supprimé.',
     restore: 'Restaurer',
   },
   outcome: {
@@ -136,7 +136,7 @@ export const backup: Messages['backup'] = {
     tooLarge:
       'Ce fichier est trop volumineux. Une sauvegarde contient au plus %{archiveSize} en tout, et %{entrySize} par fichier.',
     encrypted:
-      'Ce fichier zip a un mot de passe. Décompressez-le sur un ordinateur et recompressez-le sans mot de passe.',
+      'Ce fichier zip est protégé par un mot de passe. Décompressez-le sur un ordinateur et recompressez-le sans protection.',
     unsupportedCompression:
       'Ce fichier zip utilise une compression qu’Aplomb ne lit pas. Recompressez-le avec la méthode standard (Deflate).',
     multipleBackups:

@@ -40,22 +40,22 @@ export const balance: Messages['balance'] = {
       aft: 'En arrière de la plage de vol',
     },
   },
-  limitRange: { emptyWeight: 'Plage de centrage à vide', flight: 'Plage de centrage en vol' },
+  limitRange: { emptyWeight: 'Plage à vide', flight: 'Plage de vol' },
   margin: {
     forward: {
-      inside: '%{distance} de marge sur la limite avant',
+      inside: 'à %{distance} de la limite avant',
       on: 'sur la limite avant',
       outside: '%{distance} en avant de la limite',
     },
     aft: {
-      inside: '%{distance} de marge sur la limite arrière',
+      inside: 'à %{distance} de la limite arrière',
       on: 'sur la limite arrière',
       outside: '%{distance} en arrière de la limite',
     },
   },
   armsOrigin: {
     published: 'Publiés par le constructeur',
-    nominal: 'Nominaux pour le type',
+    nominal: 'Valeurs nominales',
     template: 'Issus du modèle de l’utilisateur',
     measured: 'Mesurés le %{date}',
   },

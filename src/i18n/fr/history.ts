@@ -10,13 +10,13 @@ export const history: Messages['history'] = {
   },
   noMatches: {
     title: 'Aucun rapport correspondant',
-    message: 'Vérifiez l’immatriculation, ou élargissez les filtres de modèle et de date.',
+    message: 'Vérifiez l’immatriculation ou élargissez les filtres.',
     clear: 'Effacer les filtres',
   },
   template: { all: 'Tous les modèles', hidden: 'Modèle masqué' },
   dates: {
     title: 'Date de la pesée',
-    all: 'Toute date',
+    all: 'Toutes dates',
     last30Days: '30 derniers jours',
     thisYear: 'Cette année',
     lastYear: 'L’année dernière',

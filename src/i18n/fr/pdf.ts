@@ -6,7 +6,7 @@ export const pdf: Messages['pdf'] = {
   copy: 'Copie',
   copyIssuedOn: 'émise le %{date}',
   supersedes: 'Annule et remplace le n°\u00A0%{number} du %{date}',
-  change: 'Depuis ce rapport\u00A0: %{weight}, CG %{cg}',
+  change: 'Écart avec celui-ci\u00A0: %{weight}, CG %{cg}',
   conditions: 'Aéronef et conditions',
   location: 'Lieu',
   equipmentList: 'Liste d’équipement',

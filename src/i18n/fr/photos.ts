@@ -11,7 +11,7 @@ export const photos: Messages['photos'] = {
   readOnly: 'Les photos ne s’ajoutent qu’à une pesée en cours',
   camera: {
     title: 'Photo %{number} sur %{max}',
-    hint: 'Tournez le téléphone pour cadrer tout l’aéronef',
+    hint: 'Cadrez tout l’aéronef en mode paysage',
     shutter: 'Prendre la photo',
     retake: 'Reprendre',
     use: 'Utiliser la photo',
@@ -20,8 +20,8 @@ export const photos: Messages['photos'] = {
   permission: {
     title: 'L’accès à l’appareil photo est désactivé',
     message:
-      'Aplomb a besoin de l’appareil photo pour joindre des photos de l’aéronef au rapport. Vous pouvez aussi enregistrer le rapport sans photo.',
-    allow: 'Autoriser l’appareil photo',
+      'Aplomb en a besoin pour photographier l’aéronef. Le rapport peut aussi être enregistré sans photo.',
+    allow: 'Autoriser l’accès',
   },
   mountError: {
     title: 'L’appareil photo n’a pas démarré',

@@ -15,7 +15,7 @@ export const reports: Messages['reports'] = {
   supersededBy: {
     title: 'Remplacé par le n°\u00A0%{number}',
     message:
-      'Cet aéronef a été pesé depuis. Utilisez le rapport le plus récent pour le chargement.',
+      'Cet aéronef a été repesé depuis. Utilisez le rapport le plus récent pour le chargement.',
   },
   supersedes: {
     title: 'Annule et remplace le n°\u00A0%{number}',
@@ -27,7 +27,7 @@ export const reports: Messages['reports'] = {
   },
   pdf: {
     title: 'PDF émis',
-    open: 'Afficher en plein écran',
+    open: 'Plein écran',
     rebuild: 'Recréer le PDF',
     rebuilding: {
       title: 'Création du PDF…',
@@ -41,15 +41,15 @@ export const reports: Messages['reports'] = {
   },
   copy: {
     title: 'Émettre une copie',
-    subtitle: 'Dans une autre langue ou d’autres unités',
+    subtitle: 'Autre langue ou autres unités',
     message:
-      'Elle est établie à partir du rapport enregistré et porte la mention «\u00A0copie\u00A0». Le PDF émis reste inchangé.',
+      'Elle reprend le rapport enregistré, avec la mention «\u00A0copie\u00A0». Le PDF émis reste inchangé.',
     units: 'Unités',
     share: 'Partager la copie',
     print: 'Imprimer la copie',
     preparing: 'Préparation de la copie…',
   },
-  duplicate: { title: 'Dupliquer en nouvelle pesée', subtitle: 'Même aéronef, nouveaux relevés' },
+  duplicate: { title: 'Repeser cet aéronef', subtitle: 'Crée une nouvelle pesée' },
   delete: {
     action: 'Supprimer le rapport',
     title: 'Supprimer le rapport n°\u00A0%{number}\u00A0?',

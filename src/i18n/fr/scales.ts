@@ -2,15 +2,15 @@ import type { Messages } from '../en';
 
 export const scales: Messages['scales'] = {
   title: 'Balances',
-  settingsHint: 'Noms, numéros de série et étalonnage',
+  settingsHint: 'Noms, n°\u00A0de série, étalonnage',
   addByAddress: 'Ajouter par adresse',
   listWithoutAddress: 'Ajouter sans wifi',
-  readByEye: 'Lecture directe',
+  readByEye: 'Lecture visuelle',
   status: {
     found: 'Trouvée',
     connecting: 'Connexion…',
     live: 'Connectée',
-    lost: 'Perdue',
+    lost: 'Signal perdu',
     overload: 'Surcharge',
     underload: 'Sous le zéro',
   },
@@ -34,11 +34,11 @@ export const scales: Messages['scales'] = {
   permission: {
     title: 'L’accès au réseau local est désactivé',
     message:
-      'Aplomb en a besoin pour trouver vos balances et lire leurs masses par wifi. Autorisez-le dans les réglages du téléphone. D’ici là, les masses se saisissent à la main.',
+      'Aplomb en a besoin pour trouver et lire vos balances wifi. Autorisez-le dans les réglages du téléphone. En attendant, saisissez les masses à la main.',
   },
   connection: {
     assignedCount: 'Attribués\u00A0: %{assigned} sur %{total}',
-    noScale: 'Pas encore de balance',
+    noScale: 'Sans balance',
     noScaleNamed: 'Balance non précisée',
     assign: 'Attribuer',
     assignPoint: 'Attribuer\u00A0: %{point}',
@@ -49,7 +49,7 @@ export const scales: Messages['scales'] = {
     lastSeen: 'Vue %{time}',
     needsProtocol: 'Touchez pour choisir son protocole',
     choosePoint: 'Sous quel point se trouve cette balance\u00A0?',
-    nowAt: 'sous %{point}',
+    nowAt: 'sous «\u00A0%{point}\u00A0»',
     source: 'Origine de la masse',
     sources: {
       scale: 'Balance wifi',
@@ -58,7 +58,7 @@ export const scales: Messages['scales'] = {
     sourceHints: {
       scale: 'Un doute\u00A0? Appuyez sur le plateau et regardez quelle masse varie.',
       manual:
-        'Précisez la balance que vous lisez\u00A0: le rapport indiquera son numéro de série et sa date d’étalonnage.',
+        'Précisez la balance utilisée\u00A0: son n°\u00A0de série et son échéance d’étalonnage figureront au rapport.',
     },
     typeWithoutScale: 'Saisir sans préciser de balance',
     empty:
@@ -67,10 +67,10 @@ export const scales: Messages['scales'] = {
       'Vérifiez que le wifi du téléphone est activé et que les balances sont allumées. Le réseau n’a pas besoin d’Internet.',
     enterManually: 'Saisir les masses à la main',
     calibrationOverdue: '%{name}\u00A0: étalonnage échu. Le rapport le mentionnera.',
-    updateCalibration: 'Mettre la date à jour',
+    updateCalibration: 'Modifier la date',
     manualEntry: 'Saisie manuelle',
-    manualEntryHint: 'Saisissez vous-même chaque masse',
-    manualFootnote: 'Touchez un point pour préciser la balance sur laquelle vous le lisez.',
+    manualEntryHint: 'Pour tous les points',
+    manualFootnote: 'Touchez un point pour préciser la balance utilisée.',
     startHint: '%{point}\u00A0: attribuez une balance ou saisissez la masse',
     start: 'Commencer la pesée',
   },
@@ -129,9 +129,9 @@ export const scales: Messages['scales'] = {
     calibrationDue: 'Échéance d’étalonnage',
     calibrationHint: 'Dernier jour de validité du certificat d’étalonnage',
     connection: 'Connexion',
-    readByEyeHint: 'Vous saisissez ses masses, et le rapport la mentionne',
+    readByEyeHint: 'Masses saisies à la main, balance citée dans le rapport',
     forgetScale: 'Oublier cette balance',
-    forgetTitle: 'Oublier %{name}\u00A0?',
+    forgetTitle: 'Oublier «\u00A0%{name}\u00A0»\u00A0?',
     forgetMessage:
       'Son adresse et sa date d’étalonnage seront supprimées, et les pesées en cours ne la mentionneront plus. Les rapports enregistrés ne changent pas.',
     forget: 'Oublier',

@@ -1,7 +1,7 @@
 import type { Messages } from '../en';
 
 export const templates: Messages['templates'] = {
-  searchPlaceholder: 'Marque ou modèle',
+  searchPlaceholder: 'Marque, modèle',
   newTemplate: 'Nouveau modèle',
   editTemplate: 'Modifier le modèle',
   chooseTemplate: 'Choisir un modèle',
@@ -21,7 +21,7 @@ export const templates: Messages['templates'] = {
     visible: 'Disponibles',
     hidden: 'Masqués (%{count})',
     noMatches: 'Aucun modèle ne correspond',
-    noMatchesMessage: 'Vérifiez l’orthographe, ou créez un modèle pour cet aéronef.',
+    noMatchesMessage: 'Vérifiez l’orthographe ou créez un modèle pour cet aéronef.',
     firstTemplate: 'Ajouter un modèle à cette marque',
   },
   actions: {
@@ -66,7 +66,7 @@ export const templates: Messages['templates'] = {
     unitSystem: 'Système d’unités',
     gearType: 'Type de train',
     datumNote: 'Description de la référence',
-    levellingNote: 'Note de mise à niveau',
+    levellingNote: 'Méthode de mise à niveau',
     lemac: 'Bord d’attaque',
     macLength: 'Longueur de la CMA',
     fwdLimit: 'Limite avant',
@@ -81,14 +81,15 @@ export const templates: Messages['templates'] = {
   },
   editor: {
     optional: 'Facultatif',
-    datumPlaceholder: 'Par exemple\u00A0: face avant de la cloison pare-feu',
+    datumPlaceholder: 'Ex.\u00A0: face avant de la cloison pare-feu',
     armsHint: 'Mesurez chaque bras depuis la référence. En avant de la référence, il est négatif.',
     chordHint:
-      'Le bord d’attaque se mesure depuis la référence. Sans ces deux valeurs, le % CMA n’est pas calculé.',
+      'Le bord d’attaque de la CMA se mesure depuis la référence. Le %\u00A0CMA n’est calculé qu’avec les deux valeurs.',
     limitsHint: 'Le centrage n’est contrôlé que si les deux limites sont renseignées.',
     limitBasisHint: {
-      emptyWeight: 'La plage dans laquelle doit se trouver l’aéronef à vide.',
-      flight: 'La plage de l’aéronef chargé. À vide, un aéronef conforme peut en sortir.',
+      emptyWeight: 'La plage de centrage de l’aéronef à vide.',
+      flight:
+        'La plage de centrage de l’aéronef chargé. À vide, un aéronef conforme peut en sortir.',
     },
     loadingHint:
       'Ces valeurs donnent la charge utile et préremplissent les corrections de carburant.',
@@ -117,23 +118,23 @@ export const templates: Messages['templates'] = {
     aft: 'Arrière',
     chord: 'CMA',
     range: '%{from} à %{to}',
-    empty: 'Saisissez un bras pour le voir.',
+    empty: 'Saisissez un bras de levier.',
   },
   sheet: {
     checkTitle: 'À vérifier dans le manuel de l’aéronef',
     checkMessage:
-      'La plupart de ces valeurs sont citées de seconde main et peuvent varier selon le numéro de série et les modifications. Seuls les documents de l’aéronef font foi.',
-    readOnly: 'Dupliquez ce modèle pour le modifier.',
+      'La plupart de ces valeurs viennent de sources indirectes et peuvent varier selon le numéro de série et les modifications. Seuls les documents de l’aéronef font foi.',
+    readOnly: 'Dupliquez-le pour le modifier.',
     hidden: 'Masqué',
     toMeasure: 'À mesurer',
     armsToMeasure:
       'Mesurez les bras sur l’aéronef. L’application les demande au début de la pesée.',
-    noChord: 'Aucune corde connue\u00A0: le % CMA n’est pas calculé.',
+    noChord: 'Aucune corde connue\u00A0: le %\u00A0CMA n’est pas calculé.',
     noLimits: 'Aucune limite connue\u00A0: le centrage n’est pas contrôlé.',
     sourceType: {
       primary: 'Document du constructeur',
       quoted: 'Cite un document officiel',
-      secondary: 'Source de seconde main',
+      secondary: 'Source indirecte',
     },
   },
   errors: {
@@ -143,7 +144,7 @@ export const templates: Messages['templates'] = {
     hiddenModelExists:
       'Un modèle masqué de cette marque porte ce nom. Rétablissez-le ou choisissez un autre nom.',
     labelExists: 'Un autre point porte ce nom.',
-    armRequired: 'Saisissez le bras. Tapez 0 si le point est sur la référence.',
+    armRequired: 'Saisissez le bras (0 si le point est sur la référence).',
     notPositive: 'Saisissez une valeur supérieure à 0, ou laissez vide.',
     limitOrder: 'La limite avant doit être inférieure à la limite arrière.',
   },

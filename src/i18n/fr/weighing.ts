@@ -22,13 +22,13 @@ export const weighing: Messages['weighing'] = {
     operator: 'Exploitant',
     location: 'Lieu',
     performedAt: 'Date et heure',
-    equipmentRef: 'Référence de la liste d’équipement',
+    equipmentRef: 'Réf. de la liste d’équipement',
     remarks: 'Remarques',
     fuelState: 'État du carburant',
     oilState: 'État de l’huile',
     recentAircraft: 'Aéronefs récents',
     recentAircraftNote:
-      'En choisir un reprend son modèle, son numéro de série, son exploitant et ses bras de levier.',
+      'Touchez un aéronef pour reprendre son modèle, son numéro de série, son exploitant et ses bras de levier.',
     changeTemplate: {
       title: 'Changer de modèle\u00A0?',
       message: 'Les bras de levier, relevés et corrections de cette pesée seront effacés.',
@@ -48,8 +48,8 @@ export const weighing: Messages['weighing'] = {
     required: 'Mesurez ce bras de levier et saisissez-le.',
     signNote: 'Mesuré depuis la référence. Négatif en avant de celle-ci.',
     restore: 'Reprendre les bras du modèle',
-    helper: 'Bras à partir de deux mesures',
-    helperNote: 'Référence–train principal et empattement',
+    helper: 'Calculer les bras',
+    helperNote: 'À partir de deux mesures',
     helperMessage: 'Mesurez au sol, l’aéronef étant en ligne de vol.',
     datumToMains: 'De la référence au train principal',
     datumToMainsHint: 'Négatif si le train principal est en avant de la référence.',
@@ -70,7 +70,7 @@ export const weighing: Messages['weighing'] = {
     capture: 'Relever',
     allStable: 'Toutes les balances sont stables.',
     capturedNote:
-      'Les valeurs relevées sont conservées tant que vous ne modifiez pas un point et ne relevez pas à nouveau.',
+      'Les valeurs sont conservées jusqu’au prochain relevé ou à la modification d’un point.',
     showCaptured: 'Voir les valeurs relevées',
     editNote: 'Si vous modifiez une valeur, le rapport indique «\u00A0%{notice}\u00A0».',
   },
@@ -97,7 +97,7 @@ export const weighing: Messages['weighing'] = {
   },
   errors: {
     negativeNet: 'Masse nette négative\u00A0: vérifiez la tare.',
-    tooHeavy: 'Un point accepte au plus %{max}.',
+    tooHeavy: 'Au plus %{max} par point.',
     tareRequired: 'Saisissez la tare, ou 0 s’il n’y en a pas.',
     tareNegative: 'Une tare ne peut pas être négative.',
   },
@@ -108,49 +108,47 @@ export const weighing: Messages['weighing'] = {
     unstable: '%{point}\u00A0: en attente d’une masse stable…',
     lost: '%{point}\u00A0: signal perdu. Réessayez ou saisissez la masse.',
     overload: '%{point}\u00A0: la balance est en surcharge.',
-    underload: '%{point}\u00A0: la balance est sous le zéro. Mettez-la à zéro à vide.',
+    underload: '%{point}\u00A0: la balance est sous le zéro. Déchargez-la et refaites le zéro.',
     negativeNet: '%{point}\u00A0: la masse nette est négative.',
     tooHeavy: '%{point}\u00A0: la masse est trop élevée.',
     noTotal: 'La masse totale doit être supérieure à 0.',
     missingArm: 'Il manque un bras de levier. Saisissez-le à l’étape Aéronef.',
   },
   tare: {
-    zero: 'Mettre à zéro la balance vide',
-    zeroNote: 'Rien dessus. Efface aussi la tare.',
-    takeCurrent: 'Prendre la masse actuelle comme tare',
-    takeCurrentNote: 'Seulement les cales dessus.',
+    zero: 'Faire le zéro à vide',
+    zeroNote: 'Efface aussi la tare.',
+    takeCurrent: 'Tarer à la masse actuelle',
+    takeCurrentNote: 'Cales seules sur la balance.',
     type: 'Saisir la tare',
-    explanation:
-      'La tare est ce qui repose sur la balance sans faire partie de l’aéronef, comme les cales.',
+    explanation: 'Ce qui est pesé sans faire partie de l’aéronef, comme les cales.',
     noWeight: '%{point}\u00A0: aucune masse à prendre comme tare.',
     underLoad: {
       zeroTitle: 'Mettre à zéro une balance chargée\u00A0?',
       tareTitle: 'Prendre cette charge comme tare\u00A0?',
       zeroConfirm: 'Mettre à zéro',
       tareConfirm: 'Prendre comme tare',
-      message: '%{point} indique %{weight}. Cette masse sera exclue du résultat.',
+      message: '%{point}\u00A0: la balance indique %{weight}. Cette masse sera exclue du résultat.',
       unknownLoad:
-        '%{point} n’indique aucune masse. Toute charge présente sera exclue du résultat.',
+        '%{point}\u00A0: la balance n’indique aucune masse. Toute charge présente sera exclue du résultat.',
     },
     zeroFailure: {
       refused:
-        '%{point}\u00A0: la balance a refusé la mise à zéro. Videz-la, laissez-la se stabiliser et réessayez.',
+        '%{point}\u00A0: la balance a refusé la mise à zéro. Déchargez-la, laissez-la se stabiliser et réessayez.',
       unsupported:
         '%{point}\u00A0: cette balance ne se met pas à zéro depuis l’application. Utilisez la touche zéro de l’indicateur.',
     },
   },
   checks: {
-    title: 'À vérifier avant de relever',
+    title: 'À vérifier avant le relevé',
     confirm: 'Relever quand même',
-    zeroPoint: '%{point} indique %{weight}. L’aéronef repose-t-il sur ce point\u00A0?',
+    zeroPoint: '%{point}\u00A0: %{weight}. L’aéronef est-il bien en appui sur ce point\u00A0?',
     lateralImbalance:
-      'La gauche (%{left}) et la droite (%{right}) diffèrent de plus de 10\u00A0%. Vérifiez la mise à niveau et les balances.',
+      'Plus de 10\u00A0% d’écart entre la gauche (%{left}) et la droite (%{right}). Vérifiez la mise à niveau et les balances.',
     aboveMaxWeight:
       'Le total (%{total}) dépasse la masse maximale au décollage (%{max}). Vérifiez les unités et le modèle.',
     doubleTare:
       '%{point}\u00A0: l’indicateur est en mode net et l’application a aussi une tare. Les deux seront déduites.',
-    calibrationOverdue:
-      'L’étalonnage de %{scale} est échu depuis le %{date}. Le rapport le mentionnera.',
+    calibrationOverdue: '%{scale}\u00A0: étalonnage échu le %{date}. Le rapport le mentionnera.',
   },
   result: {
     title: 'Résultat',
