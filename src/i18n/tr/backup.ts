@@ -1,7 +1,7 @@
 import type { Messages } from '../en';
 
 export const backup: Messages['backup'] = {
-  title: 'Yedek ve geri yükleme',
+  title: 'Yedekleme',
   section: 'Kayıtlarınız',
   start: 'Şimdi yedekle',
   failed: 'Yedek alınamadı',
@@ -16,7 +16,10 @@ export const backup: Messages['backup'] = {
     label: 'Son yedek',
     none: 'Henüz yedek yok',
     lastOn: 'Son yedek: %{date}',
-    newerReports: { one: '%{number} rapor daha yeni', other: '%{number} rapor daha yeni' },
+    newerReports: {
+      one: 'Yedekten sonra %{number} yeni rapor',
+      other: 'Yedekten sonra %{number} yeni rapor',
+    },
     unprotectedReports: {
       one: 'Yedeklenecek %{number} rapor',
       other: 'Yedeklenecek %{number} rapor',
@@ -24,23 +27,23 @@ export const backup: Messages['backup'] = {
     upToDate: 'Daha yeni rapor yok',
     noReports: 'Henüz rapor yok',
     advice:
-      'Kayıtlarınız yalnızca bu telefonda durur. Bilgisayar veya bulut sürücüsü gibi başka bir yerde yedek tutun.',
+      'Kayıtlarınız yalnızca bu telefonda saklanır. Bilgisayar veya bulut gibi başka bir yerde yedek tutun.',
   },
   contents: {
-    label: 'Tek zip dosyasında',
+    label: 'Tek ZIP dosyasında',
     reports: 'Raporlar ve tartımlar',
-    reportsHint: 'Tüm PDF ve fotoğraflarla',
+    reportsHint: 'Tüm PDF ve fotoğraflar dahil',
     library: 'Şablonlar ve teraziler',
-    libraryHint: 'Markalar ve kalibrasyon tarihleriyle',
+    libraryHint: 'Markalar, kalibrasyon tarihleri',
     settings: 'Ayarlar',
-    settingsHint: 'Şirket, logo ve imzalayanla',
+    settingsHint: 'Şirket, logo ve imza bilgileri',
     footnote: 'Dosya parolasızdır: eline geçen herkes okuyabilir.',
   },
   parts: {
     label: 'Bu yedek',
     single: 'Yedek dosyası',
     part: 'Parça %{partNumber}/%{partCount}',
-    share: 'Parça %{partNumber}/%{partCount} paylaş',
+    share: 'Paylaş: parça %{partNumber}/%{partCount}',
     shareAgain: 'Yeniden paylaş',
     notShared: 'Henüz paylaşılmadı',
     splitTitle: 'Bu yedek %{partCount} parçadan oluşuyor',
@@ -61,7 +64,7 @@ export const backup: Messages['backup'] = {
     keepOpen: 'İşlem bitene kadar Aplomb’u açık tutun.',
   },
   stop: {
-    title: 'Bitmeden durdurulsun mu?',
+    title: 'İşlem durdurulsun mu?',
     message: 'Kayıtlarınız olduğu gibi kalır.',
     confirm: 'Durdur',
   },
@@ -78,7 +81,7 @@ export const backup: Messages['backup'] = {
     rowHint: 'Bu veya başka bir telefondan',
     introTitle: 'Kayıtlarınızı geri getirin',
     introMessage:
-      'Bir şey değişmeden önce dosyanın içeriğini görürsünüz. Kayıtlar bu telefondakilere eklenir.',
+      'Geri yüklemeden önce dosyanın içeriğini görürsünüz. Kayıtlar bu telefondakilere eklenir.',
     pick: 'Yedek dosyası seç',
     pickAnother: 'Başka dosya seç',
     failed: 'Hiçbir şey geri yüklenmedi',
@@ -94,7 +97,7 @@ export const backup: Messages['backup'] = {
     noNewReports: 'Hepsi bu telefonda var',
     otherParts: 'Diğer raporlar öteki parçalardadır. Hepsini istediğiniz sırayla geri yükleyin.',
     settings: 'Ayarları da geri yükle',
-    settingsHint: 'Birimleri, dili, şirketi, logoyu ve imzalayanı değiştirir',
+    settingsHint: 'Birim, dil, şirket, logo ve imza bilgilerini değiştirir',
     safety: 'Kayıtlı hiçbir rapor değiştirilmez veya silinmez.',
     restore: 'Geri yükle',
   },
@@ -121,19 +124,19 @@ export const backup: Messages['backup'] = {
   },
   refusal: {
     foreign:
-      'Bu dosya bir Aplomb yedeği değil. Adı “aplomb-backup” ile başlayan bir zip dosyası arayın.',
-    truncated: 'Bu dosya eksik: sonu kesilmiş. Yeniden kopyalayın veya indirin.',
+      'Bu dosya bir Aplomb yedeği değil. Adı “aplomb-backup” ile başlayan bir ZIP dosyası arayın.',
+    truncated: 'Bu dosya yarım kalmış. Yeniden kopyalayın veya indirin.',
     newerVersion:
       'Bu yedek Aplomb’un daha yeni bir sürümüyle alınmış. Uygulamayı güncelleyip yeniden deneyin.',
     unsafePath:
-      'Bu yedek kendi klasörleri dışındaki bir dosyayı gösteriyor, yani değiştirilmiş. Özgün dosyayı kullanın.',
+      'Bu yedek kendi klasörleri dışındaki bir dosyayı gösteriyor, yani değiştirilmiş. Orijinal dosyayı kullanın.',
     tooLarge:
       'Bu dosya çok büyük. Bir yedek toplamda en çok %{archiveSize}, tek bir dosyada en çok %{entrySize} içerebilir.',
-    encrypted: 'Bu zip dosyası parolalı. Bilgisayarda açıp parolasız olarak yeniden sıkıştırın.',
+    encrypted: 'Bu ZIP dosyası parolalı. Bilgisayarda açıp parolasız olarak yeniden sıkıştırın.',
     unsupportedCompression:
-      'Bu zip dosyası Aplomb’un okuyamadığı bir sıkıştırma kullanıyor. Standart yöntemle (Deflate) yeniden sıkıştırın.',
+      'Bu ZIP dosyası Aplomb’un okuyamadığı bir sıkıştırma kullanıyor. Standart yöntemle (Deflate) yeniden sıkıştırın.',
     multipleBackups:
-      'Bu zip dosyasında birden çok yedek var. Her birini ayrı sıkıştırıp sırayla geri yükleyin.',
+      'Bu ZIP dosyasında birden çok yedek var. Her birini ayrı sıkıştırıp sırayla geri yükleyin.',
     damaged:
       'Bu yedek bozuk: bir bölümü okunamıyor. Başka bir kopyayı veya daha eski bir yedeği deneyin.',
   },

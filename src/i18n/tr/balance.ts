@@ -21,7 +21,7 @@ export const balance: Messages['balance'] = {
   aftLimit: 'Arka %{value}',
   manualValues: 'Değerler elle girildi/düzenlendi',
   loadingCheck:
-    'Bu limitler yüklü hava aracı içindir. Her uçuştan önceki yükleme kontrolü belirleyicidir.',
+    'Bu limitler yüklü hava aracı içindir. Her uçuştan önce yapılan yükleme kontrolü esastır.',
   resultKind: {
     asWeighed: 'Tartılan ağırlık',
     correctedWeight: 'Düzeltilmiş ağırlık',
@@ -31,26 +31,26 @@ export const balance: Messages['balance'] = {
   limitStatus: {
     emptyWeight: { within: 'Limit içinde', forward: 'Ön limit dışı', aft: 'Arka limit dışı' },
     flight: {
-      within: 'Uçuş aralığı içinde',
-      forward: 'Uçuş aralığının önünde',
-      aft: 'Uçuş aralığının arkasında',
+      within: 'Uçuş limiti içinde',
+      forward: 'Uçuş ön limiti dışı',
+      aft: 'Uçuş arka limiti dışı',
     },
   },
-  limitRange: { emptyWeight: 'Boş ağırlık aralığı', flight: 'Uçuş aralığı' },
+  limitRange: { emptyWeight: 'Boş CG limitleri', flight: 'Uçuş limitleri' },
   margin: {
     forward: {
-      inside: 'ön limitin %{distance} içinde',
-      on: 'ön limitin tam üzerinde',
-      outside: 'limitin %{distance} önünde',
+      inside: 'ön limitten %{distance} içeride',
+      on: 'tam ön limitte',
+      outside: 'ön limitin %{distance} dışında',
     },
     aft: {
-      inside: 'arka limitin %{distance} içinde',
-      on: 'arka limitin tam üzerinde',
-      outside: 'limitin %{distance} arkasında',
+      inside: 'arka limitten %{distance} içeride',
+      on: 'tam arka limitte',
+      outside: 'arka limitin %{distance} dışında',
     },
   },
   armsOrigin: {
-    published: 'Üreticinin yayımladığı',
+    published: 'Üretici verisi',
     nominal: 'Tip için nominal',
     template: 'Kullanıcı şablonundan',
     measured: '%{date} tarihinde ölçüldü',
@@ -68,18 +68,18 @@ export const balance: Messages['balance'] = {
   correction: {
     remove: 'Çıkarılan: %{subject}',
     add: 'Eklenen: %{subject}',
-    volume: '%{volume}, %{density} yoğunlukta',
+    volume: '%{volume} × %{density}',
     kind: { usableFuel: 'kullanılabilir yakıt', unusableFuel: 'kullanılamayan yakıt', oil: 'yağ' },
   },
   mismatch: {
-    fuelUnset: 'Yakıt durumu seçilmediği için bu bir boş ağırlık değildir.',
+    fuelUnset: 'Yakıt durumu seçilmediği için bu değer boş ağırlık değildir.',
     usableFuel:
-      'Hava aracındaki kullanılabilir yakıt çıkarılmadığı için bu bir boş ağırlık değildir.',
-    unusableFuel: 'Boşaltılan kullanılamayan yakıt eklenmediği için bu bir boş ağırlık değildir.',
-    oil: 'Boşaltılan yağ eklenmediği için bu bir boş ağırlık değildir.',
+      'Hava aracındaki kullanılabilir yakıt çıkarılmadığı için bu değer boş ağırlık değildir.',
+    unusableFuel: 'Boşaltılan kullanılamayan yakıt eklenmediği için bu değer boş ağırlık değildir.',
+    oil: 'Boşaltılan yağ eklenmediği için bu değer boş ağırlık değildir.',
     unexpectedFuel: '“%{correction}” yakıt durumuyla (%{state}) uyuşmuyor.',
     unexpectedOil: '“%{correction}” yağ durumuyla (%{state}) uyuşmuyor.',
   },
-  datumSide: { forward: 'referans hattının önünde', aft: 'referans hattının arkasında' },
+  datumSide: { forward: 'referansın önünde', aft: 'referansın arkasında' },
   gauge: 'Ağırlık merkezi göstergesi, %{from} ile %{to} arası',
 };

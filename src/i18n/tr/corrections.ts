@@ -2,24 +2,24 @@ import type { Messages } from '../en';
 
 export const corrections: Messages['corrections'] = {
   title: 'Düzeltmeler',
-  summary: 'Eklenecek veya çıkarılacak yakıt, yağ, kalemler',
+  summary: 'Yakıt, yağ ve malzeme',
   count: { one: '%{count} düzeltme', other: '%{count} düzeltme' },
   states: 'Tartım sırasında',
-  list: 'Çıkarılan ve eklenenler',
-  listNote: 'Tartılan ama boş hava aracına ait olmayanı çıkarın. Eksik olanı ekleyin.',
+  list: 'Çıkarılanlar ve eklenenler',
+  listNote: 'Tartıma giren ama boş ağırlığa dahil olmayanları çıkarın. Eksik olanları ekleyin.',
   add: 'Düzeltme ekle',
   review: 'İncele',
   deleteTitle: 'Bu düzeltme silinsin mi?',
   action: { remove: 'Çıkar', add: 'Ekle' },
   actionHint: {
-    remove: 'Tartıldı ama boş hava aracına ait değil.',
-    add: 'Boş hava aracına ait ama tartılmadı.',
+    remove: 'Tartıldı ama boş ağırlığa dahil değil.',
+    add: 'Boş ağırlığa dahil ama tartılmadı.',
   },
   kind: {
     usableFuel: 'Kullanılabilir yakıt',
     unusableFuel: 'Kullanılamayan yakıt',
     oil: 'Yağ',
-    item: 'Kalem',
+    item: 'Malzeme',
   },
   form: {
     newTitle: 'Yeni düzeltme',
@@ -28,7 +28,7 @@ export const corrections: Messages['corrections'] = {
     kind: 'Tür',
     label: 'Tanım',
     optionalLabel: 'Tanım (isteğe bağlı)',
-    amountType: 'Ölçü',
+    amountType: 'Miktar türü',
     weight: 'Ağırlık',
     volume: 'Hacim',
     density: 'Yoğunluk',
@@ -37,7 +37,7 @@ export const corrections: Messages['corrections'] = {
   staleFuel: {
     title: 'Yakıt düzeltmesi silinsin mi?',
     message:
-      'Miktarı başka bir yakıt durumu için girilmişti. Yeni durumda, uçaktaki yakıt yeniden girilmelidir.',
+      'Miktarı başka bir yakıt durumu için girilmişti. Hava aracındaki yakıtı yeni duruma göre yeniden girin.',
   },
   proposal: {
     title: {
@@ -45,20 +45,20 @@ export const corrections: Messages['corrections'] = {
       unusableFuel: 'Kullanılamayan yakıtı ekleyin',
       oil: 'Yağı ekleyin',
     },
-    byVolume: 'Şablona göre %{arm} kolunda %{amount}. Boş ağırlık için yakıt türünü seçin.',
-    byWeight: 'Şablona göre %{arm} kolunda %{amount}. Boş ağırlık bunu içerir.',
+    byVolume: 'Şablondaki değer: %{amount}, kol %{arm}. Boş ağırlık için yakıt türünü seçin.',
+    byWeight: 'Şablondaki değer: %{amount}, kol %{arm}. Bu miktar boş ağırlığa dahildir.',
     apply: 'Ekle',
-    adjust: 'Başka değerler',
+    adjust: 'Farklı değer gir',
     enter: 'Değerleri gir',
   },
   errors: {
-    labelRequired: 'Kalemi tanımlayın.',
+    labelRequired: 'Malzemenin tanımını girin.',
     fuelTypeRequired: 'Yakıt türünü seçin.',
     density: '%{min} ile %{max} arasında bir yoğunluk girin.',
-    notPositive: '0’dan büyük bir değer girin. İşareti Çıkar veya Ekle belirler.',
+    notPositive: '0’dan büyük bir değer girin. İşareti “Çıkar” veya “Ekle” seçimi belirler.',
     tooHeavy: 'Bir düzeltme en fazla %{max} olabilir.',
-    leavesNoWeight: 'Bu, hava aracında hiç ağırlık bırakmaz.',
-    totalLeavesNoWeight: 'Düzeltmeler tartılan kadar veya daha fazlasını çıkarıyor',
+    leavesNoWeight: 'Bu düzeltmeyle ağırlık sıfır veya negatif olur.',
+    totalLeavesNoWeight: 'Düzeltmelerden sonra ağırlık sıfır veya negatif oluyor',
     tooMany: 'Bir tartımda en fazla %{max} düzeltme olabilir.',
   },
 };

@@ -6,7 +6,7 @@ export const home: Messages['home'] = {
   seeAll: 'Tümünü gör',
   empty: {
     title: 'Henüz rapor yok – yeni bir tartım başlatın',
-    message: 'Hava aracını seçin, terazileri okuyun ve raporu düzenleyin. İnternet gerekmez.',
+    message: 'Hava aracını seçin, terazileri okuyun ve raporu oluşturun. İnternet gerekmez.',
   },
   unfinished: {
     label: 'Devam eden tartım',

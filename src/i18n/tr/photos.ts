@@ -10,7 +10,7 @@ export const photos: Messages['photos'] = {
   readOnly: 'Fotoğraf yalnızca devam eden bir tartıma eklenebilir',
   camera: {
     title: 'Fotoğraf %{number} / %{max}',
-    hint: 'Hava aracının tamamı için telefonu yan çevirin',
+    hint: 'Hava aracını sığdırmak için telefonu yan tutun',
     shutter: 'Fotoğraf çek',
     retake: 'Yeniden çek',
     use: 'Fotoğrafı kullan',
@@ -19,7 +19,7 @@ export const photos: Messages['photos'] = {
   permission: {
     title: 'Kamera erişimi kapalı',
     message:
-      'Aplomb, hava aracının fotoğraflarını rapora eklemek için kameraya ihtiyaç duyar. Raporu fotoğrafsız da kaydedebilirsiniz.',
+      'Rapora hava aracının fotoğrafını eklemek için kamera izni gerekir. Raporu fotoğrafsız da kaydedebilirsiniz.',
     allow: 'Kameraya izin ver',
   },
   mountError: {

@@ -11,21 +11,21 @@ export const reports: Messages['reports'] = {
   weighingChanged:
     'Tartım bu sırada değiştiği için rapor kaydedilmedi. Kontrol edip yeniden kaydedin.',
   missing: { title: 'Rapor bulunamadı', message: 'Rapor artık bu telefonda değil.' },
-  open: '%{name} (%{date}) raporunu aç',
+  open: 'Aç: %{name} (%{date})',
   supersededBy: {
     title: 'Yerine %{number} no.lu rapor geçti',
     message: 'Bu hava aracı daha sonra yeniden tartıldı. Yüklemede yeni raporu kullanın.',
   },
   supersedes: {
     title: '%{number} no.lu raporun yerine geçer',
-    notStored: 'artık bu telefonda değil',
+    notStored: 'bu telefonda yok',
   },
   sameNumber: {
     title: 'Bu numarada başka bir rapor var',
     message: 'Biri geri yüklenen bir yedekten geldi. İkisi de saklanıyor.',
   },
   pdf: {
-    title: 'Düzenlenen PDF',
+    title: 'Asıl PDF',
     open: 'Tam ekran göster',
     rebuild: 'PDF’yi yeniden oluştur',
     rebuilding: {
@@ -41,14 +41,13 @@ export const reports: Messages['reports'] = {
   copy: {
     title: 'Kopya oluştur',
     subtitle: 'Başka bir dilde veya birimde',
-    message:
-      'Kopya kayıtlı rapordan hazırlanır ve kopya olarak işaretlenir. Düzenlenen PDF değişmez.',
+    message: 'Kayıtlı rapordan hazırlanır, “Kopya” ibaresi taşır. Asıl PDF değişmez.',
     units: 'Birimler',
     share: 'Kopyayı paylaş',
     print: 'Kopyayı yazdır',
     preparing: 'Kopya hazırlanıyor…',
   },
-  duplicate: { title: 'Yeni tartım olarak çoğalt', subtitle: 'Aynı hava aracı, yeni ölçümler' },
+  duplicate: { title: 'Yeni tartım olarak çoğalt', subtitle: 'Aynı hava aracı, yeni ölçüm' },
   delete: {
     action: 'Raporu sil',
     title: '%{number} no.lu rapor silinsin mi?',

@@ -2,15 +2,15 @@ import type { Messages } from '../en';
 
 export const scales: Messages['scales'] = {
   title: 'Teraziler',
-  settingsHint: 'Adlar, seri numaraları ve kalibrasyon',
+  settingsHint: 'Ad, seri no. ve kalibrasyon',
   addByAddress: 'Adresle terazi ekle',
-  listWithoutAddress: 'Wifi’siz terazi ekle',
+  listWithoutAddress: 'Bağlantısız terazi ekle',
   readByEye: 'Gözle okunur',
   status: {
     found: 'Bulundu',
     connecting: 'Bağlanıyor…',
     live: 'Bağlı',
-    lost: 'Koptu',
+    lost: 'Sinyal yok',
     overload: 'Aşırı yük',
     underload: 'Sıfırın altında',
   },
@@ -34,7 +34,7 @@ export const scales: Messages['scales'] = {
   permission: {
     title: 'Yerel ağ erişimi kapalı',
     message:
-      'Aplomb, terazilerinizi bulmak ve ağırlıkları wifi üzerinden okumak için bu izne ihtiyaç duyar. Telefonun ayarlarından izin verin. O zamana kadar ağırlıklar elle girilir.',
+      'Terazileri wifi üzerinden bulmak ve okumak için bu izin gerekir. Telefonun ayarlarından izin verin. O zamana kadar ağırlıklar elle girilir.',
   },
   connection: {
     assignedCount: '%{assigned}/%{total} atandı',
@@ -56,14 +56,13 @@ export const scales: Messages['scales'] = {
       manual: 'Elle gir',
     },
     sourceHints: {
-      scale: 'Emin değil misiniz? Platforma bastırın ve hangi ağırlığın değiştiğine bakın.',
+      scale: 'Terazileri ayırt etmek için platforma bastırıp hangi değerin değiştiğine bakın.',
       manual:
         'Okuduğunuz teraziyi belirtirseniz raporda seri numarası ve kalibrasyon tarihi yer alır.',
     },
     typeWithoutScale: 'Terazi belirtmeden elle gir',
     empty: 'Terazi bulunamadı – terazilerin wifi ağına bağlanın veya ağırlıkları elle girin',
-    emptyHint:
-      'Telefonda wifi’nin ve terazilerin açık olduğunu kontrol edin. Ağda internet olması gerekmez.',
+    emptyHint: 'Teraziler ve telefonun wifi bağlantısı açık olmalıdır. İnternet gerekmez.',
     enterManually: 'Ağırlıkları elle gir',
     calibrationOverdue: '%{name}: kalibrasyon süresi dolmuş. Bu, raporda belirtilecek.',
     updateCalibration: 'Tarihi güncelle',
@@ -75,27 +74,27 @@ export const scales: Messages['scales'] = {
   },
   add: {
     title: 'Terazi ekle',
-    introduction: 'Adres ve port, göstergenin veya wifi dönüştürücüsünün ağ ayarlarında bulunur.',
+    introduction: 'Adres ve port, göstergenin veya wifi modülünün ağ ayarlarında yazar.',
     host: 'IP adresi veya ana makine adı',
     port: 'Port',
     portHint: 'Genellikle 10001, 8899 veya 23',
     connect: 'Bağlan',
     errors: {
       missingHost: 'Terazinin adresini girin.',
-      invalidHost: '192.168.4.1 gibi 0 ile 255 arasında dört sayı veya bir ana makine adı girin.',
+      invalidHost: '0–255 arası dört sayı (ör. 192.168.4.1) veya ana makine adı girin.',
       missingPort: 'Terazinin portunu girin.',
       invalidPort: 'Port, 1 ile 65535 arasında bir tam sayıdır.',
       conflictingPorts: 'Yukarıdaki adres başka bir portla bitiyor. Yalnızca birini bırakın.',
       taken:
-        'Bu adres “%{name}” terazisine ait. Değiştirmek için önce Ayarlar’dan o teraziyi unutun.',
+        'Bu adres “%{name}” terazisine ait. Değiştirmek için önce Ayarlar’da o teraziyi açıp “Bu teraziyi unut” düğmesine dokunun.',
     },
     liveWeight: 'Anlık ağırlık',
     noWeight: 'Ağırlık alınamadı',
     probe: {
       listening: 'Ağırlık bekleniyor…',
-      compare: 'Bu değerin göstergedeki değerle aynı olduğunu kontrol edin.',
+      compare: 'Göstergedeki değerle aynı olduğunu kontrol edin.',
       unreachable:
-        'Bu adresten yanıt gelmiyor. Adresi ve telefonun terazinin wifi ağında olduğunu kontrol edin.',
+        'Bu adresten yanıt gelmiyor. Adresi kontrol edin; telefon, terazinin wifi ağına bağlı olmalıdır.',
       silent:
         'Cihaz bağlı ancak kendiliğinden ağırlık göndermiyor. Aplomb’un sorgulayabilmesi için protokolünü seçin.',
       wrongProtocol:
@@ -103,7 +102,7 @@ export const scales: Messages['scales'] = {
     },
     protocol: 'Protokol',
     protocolWarning:
-      'Göstergenin kılavuzuna bakın. Başka bir protokolün komutları göstergenin darasını alabilir veya onu sıfırlayabilir.',
+      'Göstergenin kılavuzuna bakın. Yanlış protokolün komutları dara alabilir veya göstergeyi resetleyebilir.',
     defaultName: 'Terazi %{number}',
     keep: 'Bu teraziyi kaydet',
     keepHint: 'Terazi, ağırlık gösterdiğinde kaydedilebilir',
@@ -112,8 +111,7 @@ export const scales: Messages['scales'] = {
     heading: 'Terazileriniz',
     footnote: 'Raporlarda her terazinin seri numarası ve kalibrasyon bitiş tarihi yer alır.',
     emptyTitle: 'Henüz terazi yok',
-    emptyMessage:
-      'Bir tartımda atadığınız terazi hatırlanır. İsterseniz şimdi de ekleyebilirsiniz.',
+    emptyMessage: 'Tartımda atadığınız teraziler buraya kaydedilir. Şimdi de ekleyebilirsiniz.',
     noCalibration: 'Kalibrasyon kaydı yok',
     calibrationDue: 'Kalibrasyon bitişi: %{date}',
     calibrationExpired: 'Kalibrasyon süresi doldu: %{date}',
@@ -124,7 +122,7 @@ export const scales: Messages['scales'] = {
     name: 'Ad',
     serialNumber: 'Seri numarası',
     calibrationDue: 'Kalibrasyon bitiş tarihi',
-    calibrationHint: 'Kalibrasyon sertifikasının son geçerlilik günü',
+    calibrationHint: 'Sertifikanın son geçerlilik günü',
     connection: 'Bağlantı',
     readByEyeHint: 'Ağırlıkları siz girersiniz, terazi raporda belirtilir',
     forgetScale: 'Bu teraziyi unut',

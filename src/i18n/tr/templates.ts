@@ -1,13 +1,13 @@
 import type { Messages } from '../en';
 
 export const templates: Messages['templates'] = {
-  searchPlaceholder: 'Marka veya model ara',
+  searchPlaceholder: 'Marka/model',
   newTemplate: 'Yeni şablon',
   editTemplate: 'Şablonu düzenle',
   chooseTemplate: 'Şablon seçin',
   template: 'Şablon',
   predefined: 'Hazır',
-  pointCount: { one: '%{count} nokta', other: '%{count} nokta' },
+  pointCount: { one: '%{count}\u00A0nokta', other: '%{count}\u00A0nokta' },
   gearType: { tricycle: 'Burun tekerli', tailwheel: 'Kuyruk tekerli' },
   position: { nose: 'Burun', tail: 'Kuyruk', left: 'Sol', right: 'Sağ', other: 'Diğer' },
   standardLabel: {
@@ -53,10 +53,10 @@ export const templates: Messages['templates'] = {
   copyWord: 'kopya',
   sections: {
     aircraft: 'Hava aracı',
-    reference: 'Referans hattı ve seviyeleme',
+    reference: 'Referans ve seviyeleme',
     points: 'Tartım noktaları',
-    chord: 'Ortalama aerodinamik veter',
-    limits: 'Ağırlık merkezi limitleri',
+    chord: 'Ortalama veter (MAC)',
+    limits: 'CG limitleri',
     loading: 'Ağırlık ve yakıt',
     sources: 'Kaynaklar',
   },
@@ -82,15 +82,15 @@ export const templates: Messages['templates'] = {
   editor: {
     optional: 'İsteğe bağlı',
     datumPlaceholder: 'Örneğin: yangın duvarının ön yüzü',
-    armsHint: 'Her kolu referans hattından ölçün. Referans hattının önü negatiftir.',
-    chordHint: 'LEMAC, veter hücum kenarının koludur. İki değer de girilmezse %MAC hesaplanmaz.',
+    armsHint: 'Moment kollarını referans hattından ölçün. Hattın önü negatiftir.',
+    chordHint: 'LEMAC, veter hücum kenarının koludur. Değerlerden biri eksikse %MAC hesaplanmaz.',
     limitsHint: 'Ağırlık merkezi yalnızca iki limit de girildiğinde kontrol edilir.',
     limitBasisHint: {
-      emptyWeight: 'Boş hava aracının içinde kalması gereken aralık.',
+      emptyWeight: 'Hava aracı boşken CG bu limitler içinde olmalıdır.',
       flight:
-        'Yüklü hava aracı için aralık. Sorunsuz bir hava aracı boşken bunun dışında kalabilir.',
+        'Yüklü hava aracı için geçerlidir. Boşken CG’nin bu limitlerin dışında kalması normal olabilir.',
     },
-    loadingHint: 'Bu değerler faydalı yükü verir ve yakıt düzeltmelerini doldurur.',
+    loadingHint: 'Faydalı yük ve yakıt düzeltmeleri bu değerlerden hesaplanır.',
     citationKept:
       'Bu şablon, kopyalandığı şablonun kaynaklarını gösterir. Bir değeri veya referans hattını değiştirmek kaynak bilgisini kaldırır.',
     hasErrors: 'Kaydedilmedi: işaretli alanları düzeltin.',
@@ -110,19 +110,19 @@ export const templates: Messages['templates'] = {
     },
   },
   diagram: {
-    title: 'Ölçekli (%{unit})',
+    title: 'Ölçekli çizim (%{unit})',
     description: 'Çizim, önden arkaya: %{marks}',
     forward: 'Ön',
     aft: 'Arka',
     chord: 'MAC',
     range: '%{from} – %{to}',
-    empty: 'Çizimi görmek için bir kol girin.',
+    empty: 'Çizim için bir moment kolu girin.',
   },
   sheet: {
-    checkTitle: 'Hava aracının kendi el kitabıyla karşılaştırın',
+    checkTitle: 'Hava aracının el kitabıyla karşılaştırın',
     checkMessage:
-      'Bu değerlerin çoğu ikinci elden alıntıdır; seri numarasına ve modifikasyona göre değişebilir. Hava aracının kendi belgeleri esastır.',
-    readOnly: 'Değiştirmek için bu şablonu çoğaltın.',
+      'Bu değerlerin çoğu ikincil kaynaklardan alınmıştır; seri numarasına ve modifikasyona göre değişebilir. Hava aracının kendi belgeleri esastır.',
+    readOnly: 'Değiştirmek için çoğaltın.',
     hidden: 'Gizli',
     toMeasure: 'Ölçülecek',
     armsToMeasure: 'Kolları hava aracı üzerinde ölçün. Uygulama bunları tartımın başında sorar.',
@@ -131,7 +131,7 @@ export const templates: Messages['templates'] = {
     sourceType: {
       primary: 'Üretici belgesi',
       quoted: 'Resmî belgeden alıntı',
-      secondary: 'İkinci el kaynak',
+      secondary: 'İkincil kaynak',
     },
   },
   errors: {
@@ -141,7 +141,7 @@ export const templates: Messages['templates'] = {
     hiddenModelExists:
       'Bu markanın gizli bir şablonu bu adı taşıyor. Onu geri getirin veya başka bir ad kullanın.',
     labelExists: 'Başka bir nokta bu adı taşıyor.',
-    armRequired: 'Kolu girin. Nokta referans hattındaysa 0 yazın.',
+    armRequired: 'Moment kolunu girin. Nokta referans hattındaysa 0\u00A0yazın.',
     notPositive: '0’dan büyük bir değer girin veya boş bırakın.',
     limitOrder: 'Ön limit arka limitten küçük olmalıdır.',
   },
