@@ -43,7 +43,7 @@ test('a switch moves without animation under reduced motion', async ({ page }) =
   const recorder = await control.evaluateHandle((element) => {
     const transforms = new Set();
     new MutationObserver((records) => {
-      for (const { target } of records) transforms.add((target as HTMLElement).style.transform);
+      for (const { target } of records) transforms.add(target.style.transform);
     }).observe(element, { subtree: true, attributeFilter: ['style'] });
     return transforms;
   });

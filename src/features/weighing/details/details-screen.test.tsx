@@ -201,18 +201,18 @@ describe('reused arms', () => {
     return { getStored: () => findWeighing(app.database, weighing.id) };
   }
 
-  it('need no question for the aircraft that they were measured on', async () => {
+  test('need no question for the aircraft that they were measured on', async () => {
     expect((await continueAs('f gxyz')).getStored().step).toBe('scales');
   });
 
-  it('are not passed on to another aircraft', async () => {
+  test('are not passed on to another aircraft', async () => {
     const app = await continueAs('F-GXYA');
     await pressControl('Another aircraft: clear the arms');
     expect(getArms(app)).toEqual([100, 1000, 1000]);
     expect(app.getStored()).toMatchObject({ armsMeasuredAt: null, step: 'details' });
   });
 
-  it('stay with an aircraft that has a new registration', async () => {
+  test('stay with an aircraft that has a new registration', async () => {
     const app = await continueAs('F-GXYA');
     await pressControl('Same aircraft: keep the arms');
     expect(getArms(app)).toEqual([110, 990, 990]);
