@@ -43,3 +43,8 @@ export function createLineSchema(maxLength: number): z.ZodString {
 export function createNameSchema(maxLength: number): z.ZodString {
   return createLineSchema(maxLength).min(1, 'common.required');
 }
+
+/** Keeps a short text, such as a date, on one line. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}

@@ -1,5 +1,6 @@
 import { isCalibrationOverdue } from '@/domain/calibration';
 import { getPerformedOn, type PrintedDetails } from '@/domain/report';
+import { preventLineBreaks } from '@/domain/text';
 
 import { renderField, renderSection } from './blocks';
 import { html, type Html } from './html';
@@ -25,8 +26,7 @@ function renderScale(scale: PrintedScale, { report, t, formatLocalDate }: Report
   const identity = serialNumber === '' ? name : serialNumber;
   if (calibrationDueOn === null) return html`${identity}, ${t('pdf.calibration.notRecorded')}`;
 
-  // No-break spaces keep the date on one line.
-  const date = formatLocalDate(calibrationDueOn, 'shortDate').replace(/ /g, '\u00A0');
+  const date = preventLineBreaks(formatLocalDate(calibrationDueOn, 'shortDate'));
   return isCalibrationOverdue(calibrationDueOn, getPerformedOn(report))
     ? html`${identity}, <strong class="warning">${t('pdf.calibration.overdue', { date })}</strong>`
     : html`${identity}, ${t('pdf.calibration.due', { date })}`;

@@ -4,7 +4,7 @@ import { Row, RowGroup, Section } from '@/components/ui';
 import { listRecentAircraft } from '@/db/repositories/recent-aircraft';
 import { useDatabaseQuery } from '@/db/use-database-query';
 import { getAircraftName } from '@/domain/template';
-import { joinDetails } from '@/domain/text';
+import { joinDetails, preventLineBreaks } from '@/domain/text';
 import type { Weighing } from '@/domain/weighing';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
@@ -40,7 +40,7 @@ export function RecentAircraftSection({
             title={weighing.registration}
             subtitle={joinDetails(
               getAircraftName(weighing.templateSnapshot, language),
-              formatDate(weighing.performedAt, 'shortDate', language),
+              preventLineBreaks(formatDate(weighing.performedAt, 'shortDate', language)),
             )}
             onPress={() => onSelect(weighing)}
           />
