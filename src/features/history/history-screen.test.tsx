@@ -166,6 +166,17 @@ test('filters by chosen dates, both included', async () => {
   expect(queryRegistrations()).toEqual(['TC-ABC', 'G-ABCD']);
 });
 
+test('the date chip asks for dates while the custom range is empty', async () => {
+  await renderThreeReports();
+
+  await pressControl('Any date');
+  await pressControl('Choose dates…');
+  await screen.findByRole('button', { name: 'From' });
+
+  expect(screen.getByRole('button', { name: 'Choose dates…' })).toBeOnTheScreen();
+  expect(screen.queryByText('Any date')).toBeNull();
+});
+
 test('an end date before the start date moves the start', async () => {
   await renderThreeReports();
 

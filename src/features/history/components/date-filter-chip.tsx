@@ -38,7 +38,7 @@ export function DateFilterChip({ range, isEditing, onChange }: DateFilterChipPro
 
   return (
     <FilterChip
-      label={rangeText ?? t('history.dates.all')}
+      label={rangeText ?? t(isEditing ? 'history.dates.custom' : 'history.dates.all')}
       isActive={isEditing || rangeText !== null}
       onPress={chooseRange}
       onClear={() => onChange(EMPTY_REPORT_FILTER.dateRange, false)}
