@@ -6,7 +6,7 @@ import { EmptyState, Row, RowGroup, Section, StackScreen } from '@/components/ui
 import { isCalibrationOverdue } from '@/domain/calibration';
 import { toLocalDate } from '@/domain/local-date';
 import { getScaleAddress, type Scale } from '@/domain/scale';
-import { joinDetails } from '@/domain/text';
+import { joinDetails, preventLineBreaks } from '@/domain/text';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
 
@@ -24,7 +24,7 @@ function ScaleRow({ scale, today }: { scale: Scale; today: string }): ReactEleme
     calibrationDueOn === null
       ? t('scales.list.noCalibration')
       : t(isOverdue ? 'scales.list.calibrationExpired' : 'scales.list.calibrationDue', {
-          date: formatDate(parseISO(calibrationDueOn), 'shortDate', language),
+          date: preventLineBreaks(formatDate(parseISO(calibrationDueOn), 'shortDate', language)),
         });
   const icon = getScaleAddress(scale) ? 'wifi' : 'eye-outline';
   const identity = joinDetails(scale.serialNumber, getAddressText(scale) ?? t('scales.readByEye'));

@@ -11,7 +11,7 @@ export const settings = {
   weighing: 'Weighing',
   stability: {
     title: 'Stability window',
-    subtitle: 'How long a reading must stay within 0.2 %',
+    subtitle: 'How long a reading must stay within 0.2\u00A0%',
     seconds: '%{seconds} s',
   },
   report: 'Report',

@@ -137,7 +137,7 @@ export const weighing = {
     confirm: 'Capture anyway',
     zeroPoint: '%{point} reads %{weight}. Is the aircraft resting on this point?',
     lateralImbalance:
-      'Left (%{left}) and right (%{right}) differ by more than 10 %. Check the levelling and the scales.',
+      'Left (%{left}) and right (%{right}) differ by more than 10\u00A0%. Check the levelling and the scales.',
     aboveMaxWeight:
       'The total (%{total}) is above the maximum take-off weight (%{max}). Check the units and the template.',
     doubleTare:

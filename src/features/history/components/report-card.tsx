@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { LimitBadge } from '@/components/limit-badge';
 import { Card, Figure, Text } from '@/components/ui';
 import type { ReportSummary } from '@/db/repositories/report-list';
-import { joinDetails } from '@/domain/text';
+import { getAircraftName } from '@/domain/template';
+import { joinDetails, preventLineBreaks } from '@/domain/text';
 import { getReportRoute } from '@/features/reports/report-routes';
 import { formatDate } from '@/i18n/format-date';
 import { useTranslation } from '@/i18n/use-translation';
 import { spacing } from '@/theme';
 
 import { useKeyFigures } from '../use-key-figures';
-import { AircraftLine } from './aircraft-line';
 import { ReportMarks } from './report-marks';
 
 export function ReportCard({ summary }: { summary: ReportSummary }): ReactElement {
@@ -29,7 +29,9 @@ export function ReportCard({ summary }: { summary: ReportSummary }): ReactElemen
         </Text>
         <LimitBadge status={figures.limitStatus} basis={figures.limitBasis} />
       </View>
-      <AircraftLine template={weighing.templateSnapshot} dateText={date} />
+      <Text variant="secondary" tone="tertiary">
+        {joinDetails(getAircraftName(weighing.templateSnapshot, language), preventLineBreaks(date))}
+      </Text>
       <View style={styles.figures}>
         <Figure size="small" {...figures.weight} />
         <Figure size="small" {...figures.cg} />

@@ -7,7 +7,7 @@ import { LimitBadge } from '@/components/limit-badge';
 import { Figure, Text, Touchable } from '@/components/ui';
 import type { ReportSummary } from '@/db/repositories/report-list';
 import type { Language } from '@/domain/language';
-import { AircraftLine } from '@/features/history/components/aircraft-line';
+import { getAircraftName } from '@/domain/template';
 import { ReportMarks } from '@/features/history/components/report-marks';
 import { useKeyFigures } from '@/features/history/use-key-figures';
 import { getReportRoute } from '@/features/reports/report-routes';
@@ -35,7 +35,7 @@ export function RecentReportRow({ summary }: { summary: ReportSummary }): ReactE
       pressedStyle={{ backgroundColor: colors.control }}
     >
       <View style={styles.line}>
-        <Text variant="bodyStrong" style={styles.registration}>
+        <Text variant="bodyStrong" style={styles.lineStart}>
           {registration}
         </Text>
         <View style={styles.weight}>
@@ -45,12 +45,13 @@ export function RecentReportRow({ summary }: { summary: ReportSummary }): ReactE
           <Figure size="small" {...figures.weight} />
         </View>
       </View>
+      <Text variant="secondary" tone="secondary">
+        {getAircraftName(templateSnapshot, language)}
+      </Text>
       <View style={styles.line}>
-        <AircraftLine
-          template={templateSnapshot}
-          dateText={formatRecentDate(performedAt, language)}
-          style={styles.aircraft}
-        />
+        <Text variant="secondary" tone="tertiary" style={styles.lineStart}>
+          {formatRecentDate(performedAt, language)}
+        </Text>
         <LimitBadge status={figures.limitStatus} basis={figures.limitBasis} />
       </View>
       <ReportMarks summary={summary} />
@@ -67,7 +68,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  registration: { flexGrow: 1, maxWidth: '100%' },
+  lineStart: { flexGrow: 1, maxWidth: '100%' },
   weight: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -75,6 +76,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     maxWidth: '100%',
   },
-  // The badge moves to its own line before the aircraft gets less than this.
-  aircraft: { flexGrow: 1, flexBasis: 150, minWidth: 0 },
 });

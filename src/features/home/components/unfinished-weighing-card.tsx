@@ -28,7 +28,7 @@ export function UnfinishedWeighingCard({ weighing }: { weighing: Weighing }): Re
         <Text variant="heading" tone={registration ? 'primary' : 'tertiary'}>
           {registration || t('home.unfinished.noRegistration')}
         </Text>
-        <Text variant="secondary" tone="tertiary" numberOfLines={1}>
+        <Text variant="secondary" tone="tertiary" numberOfLines={2}>
           {aircraftName}
         </Text>
         <Text variant="secondary" tone="tertiary">

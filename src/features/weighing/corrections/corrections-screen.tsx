@@ -17,7 +17,7 @@ import {
 } from '@/components/ui';
 import { formatQuantity, joinFigure } from '@/domain/format-quantity';
 import { formatCorrectionRow, formatKeyFigures } from '@/domain/report-model';
-import { joinDetails } from '@/domain/text';
+import { joinDetails, preventLineBreaks } from '@/domain/text';
 import { getUnitSymbol } from '@/domain/units';
 import { MAX_CORRECTION_COUNT, type Correction } from '@/domain/weighing';
 import { calculateResult } from '@/domain/weighing-result';
@@ -92,7 +92,7 @@ function CorrectionRow({
   return (
     <Row
       title={describeCorrection(correction, t)}
-      subtitle={joinDetails(volume, arm)}
+      subtitle={joinDetails(volume, preventLineBreaks(arm))}
       trailing={
         <Figure
           size="small"
