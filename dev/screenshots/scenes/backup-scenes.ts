@@ -26,6 +26,16 @@ export const BACKUP_SCENES: Scenes = {
     await driver.capture('restored');
   },
 
+  'large-backup': async (driver) => {
+    await driver.open('/settings/backup', { sampleReportCount: 120 });
+    await driver.app.controlFakes(({ files }) => {
+      files.getFileSize = () => 30e6;
+    });
+    await driver.press('backup.start');
+    await driver.waitForText('backup.parts.notShared');
+    await driver.capture('parts', { isScrolled: true });
+  },
+
   restore: async (driver) => {
     await driver.open('/settings/restore');
     await driver.app.controlFakes(({ files }) => {

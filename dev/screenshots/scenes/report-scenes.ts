@@ -33,8 +33,8 @@ export const REPORT_SCENES: Scenes = {
     await driver.waitForText('reports.pdf.rebuilding.title');
     await driver.capture('rebuilding', { isScrolled: true });
     await (await printRoute).abort();
-    await driver.findControl(driver.t('common.retry')).scrollIntoViewIfNeeded();
-    await driver.capture('rebuild-failed');
+    await driver.waitForText('common.retry');
+    await driver.capture('rebuild-failed', { isScrolled: true });
   },
 
   'old-report': async (driver) => {

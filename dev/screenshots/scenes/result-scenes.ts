@@ -15,6 +15,10 @@ export const RESULT_SCENES: Scenes = {
     await driver.waitForText('photos.permission.title');
     await driver.capture('camera-permission');
     await driver.press('photos.camera.skip');
+    await driver.press('weighing.result.recapture');
+    await driver.waitForText('weighing.result.recaptureTitle');
+    await driver.capture('recapture-dialog');
+    await driver.closeDialog();
     await driver.press('weighing.result.editValues');
     await driver.capture('edit-values');
     await driver.press('common.done');
@@ -31,6 +35,10 @@ export const RESULT_SCENES: Scenes = {
     await driver.press('corrections.summary');
     await driver.choose('balance.fuelType.avgas', 'button');
     await driver.capture('list', { isScrolled: true });
+    await driver.choose('balance.fuelState.partial');
+    await driver.waitForText('corrections.staleFuel.title');
+    await driver.capture('fuel-state-dialog');
+    await driver.closeDialog();
     await driver.press('balance.correction.kind.usableFuel');
     await driver.capture('fuel-form', { isScrolled: true });
     await driver.press('common.back');
@@ -51,5 +59,20 @@ export const RESULT_SCENES: Scenes = {
     await driver.press('photos.camera.use');
     await driver.press('photos.numbered', { number: 1 });
     await driver.capture('photo');
+  },
+
+  camera: async (driver) => {
+    await driver.app.grantCameraPermission();
+    await driver.open(RESULT_URL, EMPTY_AIRCRAFT);
+    // The permission request passes `video: true`, and only the viewfinder passes constraints.
+    await driver.page.evaluate(() => {
+      navigator.mediaDevices.getUserMedia = async (constraints) => {
+        if (constraints?.video === true) return new MediaStream();
+        throw new DOMException('Could not start video source', 'NotReadableError');
+      };
+    });
+    await driver.press('photos.add');
+    await driver.waitForText('photos.mountError.title');
+    await driver.capture('start-failed');
   },
 };

@@ -38,6 +38,15 @@ export const TAB_SCENES: Scenes = {
     await driver.capture('no-matches');
   },
 
+  'date-picker': async (driver) => {
+    await driver.open('/history', { sampleReportCount: 3 });
+    await driver.press('history.dates.all');
+    await driver.press('history.dates.custom');
+    await driver.page.getByText(driver.t('ui.choose')).first().click();
+    await driver.page.getByTestId('date-picker').waitFor();
+    await driver.capture('open');
+  },
+
   settings: async (driver) => {
     await driver.open('/settings');
     await driver.capture('tab', { isScrolled: true });

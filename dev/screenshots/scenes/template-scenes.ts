@@ -22,6 +22,20 @@ export const TEMPLATE_SCENES: Scenes = {
     await driver.capture('in-use-dialog');
   },
 
+  swipe: async (driver) => {
+    const { page } = driver;
+    await driver.open('/templates', { sampleReportCount: 0 });
+    await page.getByRole('searchbox').fill('homebuilt');
+    await page.getByText('Single-seat glider').hover({ position: { x: 160, y: 8 } });
+    const bounds = await page.getByText('Single-seat glider').boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(20, bounds?.y ?? 0, { steps: 10 });
+    await page.mouse.up();
+    const name = driver.t('templates.actions.deleteNamed', { name: 'Single-seat glider' });
+    await driver.findControl(name).click({ trial: true });
+    await driver.capture('delete-revealed');
+  },
+
   template: async (driver) => {
     await driver.open(`/templates/${CESSNA.id}`);
     await driver.capture('predefined', { isScrolled: true });

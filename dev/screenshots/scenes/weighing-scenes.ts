@@ -29,6 +29,18 @@ export const WEIGHING_SCENES: Scenes = {
     await driver.capture('arm-dialog');
   },
 
+  'reused-arms': async (driver) => {
+    await driver.open('/', { sampleReportCount: 24 });
+    await driver.press('home.newWeighing');
+    await driver.waitForText('weighing.details.recentAircraftNote');
+    await driver.findControl('Robin DR400/120').click();
+    await driver.waitForText('weighing.details.serial');
+    await driver.fill('weighing.details.registration', 'F-GXYZ');
+    await driver.press('common.continue');
+    await driver.waitForText('weighing.arms.reused.keep');
+    await driver.capture('dialog');
+  },
+
   live: async (driver) => {
     await driver.open(`${WEIGHING_URL}/live`, createLiveScenario(CESSNA, CESSNA_LOADS));
     await waitUntilStable(driver);
@@ -57,6 +69,13 @@ export const WEIGHING_SCENES: Scenes = {
   capture: async (driver) => {
     await driver.open(`${WEIGHING_URL}/live`, createLiveScenario(CESSNA, [0, 480, 640]));
     await driver.press('weighing.live.capture');
+    await driver.capture('checks-dialog');
+  },
+
+  overweight: async (driver) => {
+    await driver.open(`${WEIGHING_URL}/live`, createLiveScenario(CESSNA, [800, 950, 950]));
+    await driver.press('weighing.live.capture');
+    await driver.waitForText('weighing.checks.title');
     await driver.capture('checks-dialog');
   },
 
