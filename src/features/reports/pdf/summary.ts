@@ -46,6 +46,8 @@ export const SUMMARY_STYLE = html`<style>
     display: flex;
     align-items: center;
     justify-content: space-between;
+    /* The page clips at a whole pixel, which would thin the right border on A4. */
+    margin-right: 0.75pt;
     padding: 7pt 12pt;
     border: 1pt solid;
     border-radius: 6pt;
