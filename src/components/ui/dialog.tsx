@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,6 +35,10 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The divider shows that content continues under the buttons. Heights can differ by rounding.
+  const dividerColor = contentHeight - viewportHeight > 1 ? colors.border : 'transparent';
   const safeArea = {
     paddingTop: insets.top + spacing.sm,
     paddingBottom: Math.max(insets.bottom, spacing.lg),
@@ -50,6 +54,8 @@ export function Dialog({
             bounces={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
           >
             <View style={styles.titles}>
               <Text role="heading" variant="heading">
@@ -59,7 +65,7 @@ export function Dialog({
             </View>
             {children}
           </ScrollView>
-          <View style={styles.footer}>{footer}</View>
+          <View style={[styles.footer, { borderTopColor: dividerColor }]}>{footer}</View>
         </View>
       </View>
     </ModalLayer>
@@ -114,5 +120,5 @@ const styles = StyleSheet.create({
   },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: 20, paddingBottom: spacing.sm },
   titles: { gap: spacing.sm },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1 },
 });

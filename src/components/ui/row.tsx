@@ -8,6 +8,8 @@ import { Text, type TextTone } from './text';
 import { Touchable, type PressHandler } from './touchable';
 
 const MIN_TITLES_WIDTH = 104;
+/** In a narrower window, a row with trailing content gives the chevron's width to its titles. */
+const MIN_WINDOW_WIDTH_FOR_CHEVRON = 360;
 
 export interface RowProps extends AccessibilityProps {
   title: string;
@@ -38,7 +40,8 @@ export function Row({
   ...accessibilityProps
 }: RowProps): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isChevronShown = hasChevron && (!trailing || width >= MIN_WINDOW_WIDTH_FOR_CHEVRON);
   const style = [styles.row, { backgroundColor: colors.card, borderTopColor: colors.border }];
   const content = (
     <>
@@ -57,7 +60,7 @@ export function Row({
 
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {hasChevron && <Icon name="chevron-forward" size={16} tone="tertiary" />}
+      {isChevronShown && <Icon name="chevron-forward" size={16} tone="tertiary" />}
     </>
   );
 

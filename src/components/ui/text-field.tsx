@@ -1,10 +1,12 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, type TextInput, type TextInputProps } from 'react-native';
 
 import { spacing } from '@/theme';
 
 import { Field, FieldBox, type FieldProps } from './field';
 import { Input } from './input';
+
+const MIN_MULTILINE_HEIGHT = 96;
 
 /** There is no `maxLength`: it would truncate pasted text silently. Validate the length instead. */
 export interface TextFieldProps
@@ -25,6 +27,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
@@ -41,7 +44,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={inputProps.multiline && styles.multiline}
+          style={
+            inputProps.multiline && [
+              styles.multiline,
+              { minHeight: MIN_MULTILINE_HEIGHT * fontScale },
+            ]
+          }
           {...inputProps}
         />
       </FieldBox>
@@ -51,7 +59,6 @@ export function TextField({
 
 const styles = StyleSheet.create({
   multiline: {
-    minHeight: 96,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     textAlignVertical: 'top',

@@ -19,7 +19,6 @@ export function TemplateScreen(): ReactElement {
       <StackScreen title={t('templates.template')}>
         <EmptyState
           icon="airplane-outline"
-          tone="neutral"
           title={t('templates.notFound.title')}
           action={{
             label: t('templates.notFound.action'),

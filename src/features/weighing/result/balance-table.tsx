@@ -33,7 +33,12 @@ function TableRow({ label, row, headings, isTotal, tone }: TableRowProps): React
       <Text variant={isTotal ? 'secondaryStrong' : 'secondary'} tone={tone} style={styles.label}>
         {label}
       </Text>
-      <View style={[styles.figures, { flexBasis: FIGURES_WIDTH * fontScale }]}>
+      <View
+        style={[
+          styles.figures,
+          { flexBasis: FIGURES_WIDTH * fontScale, columnGap: spacing.xs * fontScale },
+        ]}
+      >
         {COLUMNS.map((column) => (
           <Text
             key={column}
@@ -99,7 +104,7 @@ const styles = StyleSheet.create({
   },
   totalRow: { borderTopWidth: 1 },
   label: { flexGrow: 1, flexBasis: 76 },
-  figures: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%', columnGap: spacing.xs },
+  figures: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%' },
   // A cell never shrinks below its figure, so that no number wraps in the middle.
   weight: { minWidth: '29%' },
   arm: { minWidth: '27%' },
