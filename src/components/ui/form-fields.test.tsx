@@ -39,6 +39,8 @@ function renderForm() {
   return onSubmit;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('submits typed numbers, and null for an optional blank', async () => {
   const onSubmit = renderForm();
   await fillField('Tare', '4,5');
