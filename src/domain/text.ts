@@ -35,11 +35,6 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Keeps a short text, such as a date, on one line. */
-export function preventLineBreaks(text: string): string {
-  return text.replace(/ /g, '\u00A0');
-}
-
 /** One normalized line. Messages are translation keys. */
 export function createLineSchema(maxLength: number): z.ZodString {
   return z.string().overwrite(normalizeLine).max(maxLength, 'common.tooLong');
