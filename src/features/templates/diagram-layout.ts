@@ -63,7 +63,7 @@ function formatPointNames(points: DiagramFigures['points'], t: Translate): strin
   return text.length > MAX_NAME_LENGTH ? `${text.slice(0, MAX_NAME_LENGTH - 1)}…` : text;
 }
 
-/** Labels that do not fit in one row take one line each, so that the pinned drawing stays low. */
+/** Labels that do not fit in one row show their arm alone, so that each stays under its point. */
 function placePointLabels(
   marks: readonly Pick<Label, 'x' | 'lines'>[],
   width: number,
@@ -74,7 +74,7 @@ function placePointLabels(
   );
   if (labels.every(({ rowIndex }) => rowIndex === 0)) return labels;
   return placeLabels(
-    marks.map(({ x, lines }) => createLabel(x, [lines.join(' ')], 'primary')),
+    marks.map(({ x, lines }) => createLabel(x, lines.slice(0, 1), 'primary')),
     width,
   );
 }

@@ -36,7 +36,7 @@ function TableRow({ label, row, headings, isTotal, tone }: TableRowProps): React
       <View
         style={[
           styles.figures,
-          { flexBasis: FIGURES_WIDTH * fontScale, columnGap: spacing.xs * fontScale },
+          { flexBasis: FIGURES_WIDTH * fontScale, columnGap: spacing.sm * fontScale },
         ]}
       >
         {COLUMNS.map((column) => (
