@@ -37,7 +37,7 @@ function createPhoneProject(platform, { watchPlugins: _watchPlugins, ...preset }
 /** @type {import('jest').Config} */
 module.exports = {
   // The first render of a run transforms the whole route tree.
-  testTimeout: 120_000,
+  testTimeout: 240_000,
   projects: [
     {
       ...sharedOptions,
