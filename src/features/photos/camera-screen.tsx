@@ -61,7 +61,11 @@ function CameraFlow({ weighingId, title }: { weighingId: string; title: string }
           tone="danger"
           title={t('photos.mountError.title')}
           message={t('photos.mountError.message')}
-          action={{ label: t('common.retry'), onPress: () => setHasMountError(false) }}
+          action={{
+            label: t('common.retry'),
+            icon: 'refresh',
+            onPress: () => setHasMountError(false),
+          }}
           secondaryAction={skipAction}
         />
       )}
