@@ -114,6 +114,7 @@ textarea:focus {
 }
 
 .date-picker :is(input, button) {
+  min-width: 0;
   min-height: 48px;
   padding: 0 12px;
   border: none;

@@ -14,7 +14,9 @@ export interface Picture {
   name: string;
 }
 
-const NO_FOCUS_RING_STYLE = '* { outline: none !important }';
+/** Hides the browser's focus ring and the dev server's refresh indicator. */
+const SCREENSHOT_STYLE =
+  '* { outline: none !important } .__expo_fast_refresh { display: none !important }';
 const MAX_FRAME_COUNT = 4;
 /** The share of the scroll view that one frame advances by. */
 const SCROLL_RATIO = 0.9;
@@ -60,7 +62,7 @@ export async function captureScene(
         const hasNextFrame = isScrolled && (await scrollToFrame(page, frameIndex));
         const name = `${sceneName}-${stateName}${frameIndex === 0 ? '' : `-${frameIndex + 1}`}`;
         const picture = { group: `${language}-${variant.name}`, name };
-        await page.screenshot({ path: getPicturePath(picture), style: NO_FOCUS_RING_STYLE });
+        await page.screenshot({ path: getPicturePath(picture), style: SCREENSHOT_STYLE });
         pictures.push(picture);
         if (!hasNextFrame) break;
       }
