@@ -6,8 +6,8 @@ import type { BackupContext } from './backup-context';
 import { getTopLevelPath, listLogoPaths } from './stored-paths';
 import { createTask } from './task';
 
-/** Half a frame, because the user is already on Home. */
-const TIME_SLICE_MS = 8;
+/** Half a frame at a time and a tenth of the thread, because the user is already tapping. */
+const BACKGROUND_SCHEDULE = { timeSliceMs: 8, pauseMs: 72 };
 
 /**
  * Deletes what an earlier process left behind: temporary files, and files that no row or setting
@@ -18,7 +18,7 @@ export async function removeOrphanedFiles(
   { database, files }: BackupContext,
   settings: Settings,
 ): Promise<void> {
-  const task = createTask({}, TIME_SLICE_MS);
+  const task = createTask({}, BACKGROUND_SCHEDULE);
   const referencedPaths = new Set(listLogoPaths(settings));
   for (const paths of readStoredPathPages(database)) {
     for (const path of paths) referencedPaths.add(getTopLevelPath(path));

@@ -19,19 +19,25 @@ export class TaskCancelledError extends Error {
   }
 }
 
+/** A task works for `timeSliceMs`, then leaves the thread free for `pauseMs`. */
+interface Schedule {
+  timeSliceMs: number;
+  pauseMs: number;
+}
+
 /** A timer costs up to a frame on a phone, so a shorter slice mostly adds waiting. */
-const DEFAULT_TIME_SLICE_MS = 40;
+const FOREGROUND_SCHEDULE: Schedule = { timeSliceMs: 40, pauseMs: 0 };
 
 export function createTask(
   { signal, onProgress }: TaskOptions = {},
-  timeSliceMs = DEFAULT_TIME_SLICE_MS,
+  { timeSliceMs, pauseMs } = FOREGROUND_SCHEDULE,
 ): Task {
   let sliceStartTime = Date.now();
   let lastFraction = 0;
 
   async function yieldToEventLoop(): Promise<void> {
     onProgress?.(lastFraction);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await new Promise((resolve) => setTimeout(resolve, pauseMs));
     sliceStartTime = Date.now();
   }
 
