@@ -1,5 +1,9 @@
+const { availableParallelism } = require('node:os');
+
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
+/** A worker that renders screens takes about 1.5 GB. */
+const MAX_WORKER_COUNT = 6;
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 const TEST_ROOTS = '<rootDir>/{src,dev,scripts}';
 const PLATFORM_TESTS = '<rootDir>/src/platform/*.test.ts';
@@ -38,6 +42,8 @@ function createPhoneProject(platform, { watchPlugins: _watchPlugins, ...preset }
 module.exports = {
   // The first render of a run transforms the whole route tree.
   testTimeout: 240_000,
+  // Jest's default of one less than the core count would leave a two-core machine one worker.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   projects: [
     {
       ...sharedOptions,
