@@ -89,6 +89,10 @@ describe('formatMargin', () => {
 });
 
 describe('formatFactor', () => {
+  test('shows a volume with two decimals at most', () => {
+    expect(formatFactor(200.6268, 'volume', metric).value).toBe('200.63');
+  });
+
   test.each([
     [0.7, '0.70'],
     [0.72, '0.72'],

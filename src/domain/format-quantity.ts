@@ -20,6 +20,8 @@ export interface Figure {
 const MAX_MARGIN_FRACTION_DIGITS = 10;
 const FIELD_FRACTION_DIGITS = 6;
 const INEXACT_FRACTION_DIGITS = 3;
+/** With three digits, the French "200,627 L" could be read as thousands. */
+const MAX_FACTOR_FRACTION_DIGITS = { volume: 2, density: 3 };
 
 function getFractionDigits(quantity: Quantity, format: FigureFormat): number {
   const { decimals, displayUnitSystem } = format;
@@ -78,7 +80,7 @@ export function formatMargin(storedDistance: number, format: FigureFormat): Figu
   return formatQuantity(0, 'length', format);
 }
 
-/** Keeps up to three fraction digits, so that a printed volume × density reproduces the weight. */
+/** Keeps extra fraction digits, so that a printed volume × density reproduces the weight. */
 export function formatFactor(
   storedValue: number,
   quantity: 'volume' | 'density',
@@ -86,7 +88,7 @@ export function formatFactor(
 ): Figure {
   const usual = formatQuantity(storedValue, quantity, format);
   const precise = formatNumber(convertForDisplay(storedValue, quantity, format), format.language, {
-    fractionDigits: INEXACT_FRACTION_DIGITS,
+    fractionDigits: MAX_FACTOR_FRACTION_DIGITS[quantity],
     hasTrailingZeros: false,
   });
   return precise.length > usual.value.length ? { ...usual, value: precise } : usual;

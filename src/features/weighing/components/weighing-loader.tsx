@@ -26,7 +26,7 @@ export function WeighingLoader({
   if (lastUnfinished !== null) return <Content weighing={unfinished ?? lastUnfinished} />;
 
   return (
-    <StackScreen title={weighing?.registration ?? ''}>
+    <StackScreen title={weighing?.registration ?? t('settings.weighing')}>
       <EmptyState
         icon={weighing ? 'checkmark-done' : 'trash-outline'}
         title={t(weighing ? 'weighing.alreadySaved' : 'weighing.notFound')}
